@@ -1,5 +1,6 @@
 export const MAX_PAGES = 10;
 export const MAX_UPLOAD_BYTES = 20 * 1024 * 1024;
+export const MAX_ROWS_PER_SAVE = 2000;
 export const FREE_READINGS_PER_MONTH = 5;
 
 /** Why a report of this size is refused, or null when it fits. */
