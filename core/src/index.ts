@@ -9,6 +9,7 @@ export * from "./names";
 export * from "./reading";
 export * from "./records";
 export * from "./repeats";
+export * from "./review";
 export * from "./schemas";
 export * from "./status";
 export * from "./typed-numbers";
