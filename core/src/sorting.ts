@@ -1,0 +1,14 @@
+/** Orders dates, moments and ids, which compare as plain text, from last to first. */
+export const descending = (a: string, b: string) => (a < b ? 1 : a > b ? -1 : 0);
+
+/** `Map.groupBy`, which neither Node 20 nor Hermes has. */
+export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key) {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
