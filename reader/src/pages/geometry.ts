@@ -48,3 +48,9 @@ export function boxOf({ left, top, right, bottom }: Rectangle, { width, height }
   const [x, y] = [clamp(left / width, 0, 1), clamp(top / height, 0, 1)];
   return { x, y, width: clamp(right / width, x, 1) - x, height: clamp(bottom / height, y, 1) - y };
 }
+
+/** The height of a word is its font size, however tall its letters are. */
+export const lineAt = (baseline: number, size: number) => ({
+  top: baseline - 0.8 * size,
+  bottom: baseline + 0.2 * size,
+});

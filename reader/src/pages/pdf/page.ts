@@ -1,11 +1,23 @@
-import { rectangleAround, turnedSize, turnPoint, type Point, type Rectangle, type Size, type Turns } from "../geometry";
+import {
+  boxOf,
+  rectangleAround,
+  turnedSize,
+  turnPoint,
+  type Point,
+  type Rectangle,
+  type Size,
+  type Turns,
+} from "../geometry";
 import type { PdfDocument } from "./document";
-import type { Pdfium } from "./pdfium";
+import { OUT_BYTES, type Pdfium } from "./pdfium";
 
+const TEXT_OBJECT = 1;
+const PATH_OBJECT = 2;
 const IMAGE_OBJECT = 3;
 const FORM_OBJECT = 5;
 const WITH_ANNOTATIONS = 0x01;
 const RGBA_ORDER = 0x10;
+const SCAN_FILTER = /DCT|JPX|CCITT|JBIG2/;
 const WHITE = 0xffffffff;
 
 export interface PdfPage {
@@ -45,25 +57,44 @@ export function frameOf({ pdfium, handle }: PdfPage, turns: Turns): PageFrame {
   return { ...turnedSize(size, rotation), place: (x, y) => turnPoint({ x: x - left, y: top - y }, size, rotation) };
 }
 
-/** Where the page's embedded pictures lie, those inside reused forms included. */
-export function pictureAreas({ pdfium, handle }: PdfPage, frame: PageFrame): Rectangle[] {
+function isScan({ pdfium }: PdfPage, image: number) {
+  const length = pdfium.FPDFImageObj_GetImageFilter(
+    image,
+    pdfium.FPDFImageObj_GetImageFilterCount(image) - 1,
+    pdfium.out,
+    OUT_BYTES,
+  );
+  return length <= OUT_BYTES && SCAN_FILTER.test(String.fromCharCode(...pdfium.bytes(pdfium.out, length)));
+}
+
+/** What the page draws besides text, inside reused forms too. */
+export function drawnContent(page: PdfPage, frame: PageFrame) {
+  const { pdfium, handle } = page;
   const { out } = pdfium;
-  const areas: Rectangle[] = [];
+  const pictures: Rectangle[] = [];
+  let shapes = 0;
+  /** Some scanners hide their own OCR under the picture of the page. */
+  let scanOnTop = false;
   const visit = (object: number, place: PageFrame["place"]) => {
     const type = pdfium.FPDFPageObj_GetType(object);
-    if (type === IMAGE_OBJECT && pdfium.FPDFPageObj_GetBounds(object, out, out + 4, out + 8, out + 12)) {
-      areas.push(rectangleAround([place(pdfium.float(0), pdfium.float(1)), place(pdfium.float(2), pdfium.float(3))]));
+    if (type === TEXT_OBJECT) scanOnTop = false;
+    else if (type === PATH_OBJECT) shapes++;
+    else if (type === IMAGE_OBJECT && pdfium.FPDFPageObj_GetBounds(object, out, out + 4, out + 8, out + 12)) {
+      const area = rectangleAround([place(pdfium.float(0), pdfium.float(1)), place(pdfium.float(2), pdfium.float(3))]);
+      const { width, height } = boxOf(area, frame);
+      scanOnTop ||= width * height > 0.9 && isScan(page, object);
+      pictures.push(area);
     } else if (type === FORM_OBJECT && pdfium.FPDFPageObj_GetMatrix(object, out)) {
       const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] = [0, 1, 2, 3, 4, 5].map(pdfium.float);
-      for (let index = pdfium.FPDFFormObj_CountObjects(object) - 1; index >= 0; index--) {
+      for (let index = 0, count = pdfium.FPDFFormObj_CountObjects(object); index < count; index++) {
         visit(pdfium.FPDFFormObj_GetObject(object, index), (x, y) => place(a * x + c * y + e, b * x + d * y + f));
       }
     }
   };
-  for (let index = pdfium.FPDFPage_CountObjects(handle) - 1; index >= 0; index--) {
+  for (let index = 0, count = pdfium.FPDFPage_CountObjects(handle); index < count; index++) {
     visit(pdfium.FPDFPage_GetObject(handle, index), frame.place);
   }
-  return areas;
+  return { pictures, shapes, scanOnTop };
 }
 
 /** The page as RGBA pixels on white. */

@@ -1,10 +1,8 @@
 import type { Word } from "../../types";
-import { boxOf, type Size } from "../geometry";
+import { boxOf, lineAt, type Size } from "../geometry";
 import type { Glyph } from "./glyphs";
 
 // All in shares of the font size.
-const ASCENT = 0.8;
-const DESCENT = 0.2;
 const WORD_GAP = 0.16;
 const OVERPRINT = 0.09;
 const USUAL_ADVANCE = 0.52;
@@ -49,64 +47,66 @@ function sizeCorrections(glyphs: Glyph[]) {
   return new Map([...advances].map(([font, { widths, sizes }]) => [font, correction(widths / sizes)]));
 }
 
-/** Drops each character that repeats one in the same place, and gives back those that were thickened that way. */
-function dropOverprints(glyphs: Glyph[]) {
-  const thickened = new Set<Glyph>();
-  const byColumn = new Map<number, Glyph[]>();
-  const kept = glyphs.filter((glyph, index) => {
-    const reach = OVERPRINT * glyph.style.size;
-    const key = (x: number) => Math.floor(x / 4) * 0x10000 + glyph.text.charCodeAt(0);
-    const isUnder = (other: Glyph) =>
-      Math.abs(other.baseline - glyph.baseline) <= reach &&
-      Math.abs(other.left - glyph.left) <= reach &&
-      // The letters of a ligature such as "ff" share one place too.
-      !(other === glyphs[index - 1] && other.style === glyph.style && other.left === glyph.left);
-    const first =
-      byColumn.get(key(glyph.left - reach))?.find(isUnder) ?? byColumn.get(key(glyph.left + reach))?.find(isUnder);
-    if (first) thickened.add(first);
-    else if (!byColumn.get(key(glyph.left))?.push(glyph)) byColumn.set(key(glyph.left), [glyph]);
-    return !first;
-  });
-  return { kept, thickened };
+/** Some writers fake bold by printing a character or a word again, a hair to one side. */
+const overprints = (again: Glyph, first: Glyph) =>
+  again.text === first.text &&
+  // The letters of a ligature such as "ff" share one place too, but they are drawn in one go.
+  (again.style !== first.style || again.left !== first.left) &&
+  Math.abs(again.left - first.left) <= OVERPRINT * first.style.size &&
+  Math.abs(again.baseline - first.baseline) <= OVERPRINT * first.style.size;
+
+interface Run {
+  first: Glyph;
+  last: Glyph;
+  text: string;
+  size: number;
+  right: number;
+  bold: boolean;
 }
 
-/** Joins characters into words. A space, a gap, or a change of size or level (a superscript) starts a new one. */
-export function wordsOf(glyphs: Glyph[], frame: Size): Word[] {
+const continues = (run: Run, glyph: Glyph, size: number) =>
+  !glyph.spaced &&
+  glyph.left - run.right < WORD_GAP * size &&
+  glyph.left >= run.last.left - 0.1 * size &&
+  Math.abs(glyph.baseline - run.last.baseline) < 0.15 * size &&
+  Math.abs(size - run.size) < 0.22 * Math.max(size, run.size);
+
+function joinGlyphs(glyphs: Glyph[]) {
   const corrections = sizeCorrections(glyphs);
-  const { kept, thickened } = dropOverprints(glyphs);
-  const runs: { first: Glyph; last: Glyph; text: string; size: number; right: number }[] = [];
-  for (const glyph of kept) {
+  const runs: Run[] = [];
+  for (const glyph of glyphs) {
     const size = glyph.style.size * corrections.get(glyph.style.font)!;
     const run = runs.at(-1);
-    if (
-      run &&
-      !glyph.spaced &&
-      glyph.left - run.right < WORD_GAP * size &&
-      glyph.left >= run.last.left - 0.1 * size &&
-      Math.abs(glyph.baseline - run.last.baseline) < 0.15 * size &&
-      Math.abs(size - run.size) < 0.22 * Math.max(size, run.size)
-    ) {
+    if (run && overprints(glyph, run.last)) {
+      run.bold = true;
+    } else if (run && continues(run, glyph, size)) {
       run.text += glyph.text;
       run.last = glyph;
       run.right = Math.max(run.right, glyph.right);
     } else {
-      runs.push({ first: glyph, last: glyph, text: glyph.text, size, right: glyph.right });
+      runs.push({ first: glyph, last: glyph, text: glyph.text, size, right: glyph.right, bold: glyph.style.bold });
     }
   }
-  return runs
-    .map(({ first, text, size, right }) => {
-      const place = {
-        left: first.left,
-        top: first.baseline - ASCENT * size,
-        right,
-        bottom: first.baseline + DESCENT * size,
-      };
-      return {
-        text: plainText(text),
-        ...place,
-        box: boxOf(place, frame),
-        bold: first.style.bold || thickened.has(first),
-      };
+  return runs;
+}
+
+function dropRepeats(runs: Run[]) {
+  const byText = new Map<string, Run[]>();
+  return runs.filter((run) => {
+    const twins = byText.get(run.text) ?? byText.set(run.text, []).get(run.text)!;
+    const original = twins.find(({ first }) => overprints(run.first, first));
+    if (original) original.bold = true;
+    else twins.push(run);
+    return !original;
+  });
+}
+
+/** A space, a gap, or a change of size or level (a superscript) starts a new word. */
+export function wordsOf(glyphs: Glyph[], frame: Size): Word[] {
+  return dropRepeats(joinGlyphs(glyphs))
+    .map(({ first: { left, baseline }, text, size, right, bold }) => {
+      const place = { left, right, ...lineAt(baseline, size) };
+      return { text: plainText(text), ...place, box: boxOf(place, frame), bold };
     })
     .filter(({ text }) => text);
 }
