@@ -13,7 +13,7 @@ export function PickerField({ mode, value, onChange, optional, max = "2999-12-31
         max={mode === "date" ? max : undefined}
         value={value ?? ""}
         onChange={(event) => onChange(event.target.value || null)}
-        className={`${inputBox(field.error)} box-border w-full min-w-0 border-solid font-regular text-body text-primary outline-none focus-within:border-accent`}
+        className={`${inputBox(field.error, field.marked)} box-border w-full min-w-0 border-solid font-regular text-body text-primary outline-none focus-within:border-accent`}
       />
     </Field>
   );

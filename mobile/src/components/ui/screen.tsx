@@ -1,6 +1,7 @@
-import type { ReactNode, Ref } from "react";
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useFocusedFieldInView } from "@/lib/device/focused-field";
 import { goBack } from "@/lib/navigation";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
@@ -50,6 +51,8 @@ export function ScreenFrame({ inTabs, children }: { inTabs?: boolean; children: 
 
 export interface ScreenProps extends HeaderProps {
   children: ReactNode;
+  /** Stays in view above the content. */
+  pinned?: ReactNode;
   /** Stays in view under the content, above the keyboard. */
   footer?: ReactNode;
   /** False for content that scrolls itself. It then gets no padding. */
@@ -58,13 +61,18 @@ export interface ScreenProps extends HeaderProps {
 }
 
 /** A screen above the tabs: its header, its content and its main action. */
-export function Screen({ children, footer, scroll = true, scrollRef, ...header }: ScreenProps) {
+export function Screen({ children, pinned, footer, scroll = true, scrollRef, ...header }: ScreenProps) {
+  const scroller = useRef<ScrollView>(null);
+  const keepsFieldInView = useFocusedFieldInView(scroller);
+  useImperativeHandle<ScrollView | null, ScrollView | null>(scrollRef, () => scroller.current);
   return (
     <ScreenFrame>
       <ScreenHeader {...header} />
+      {pinned ? <View className="px-gutter pb-3">{pinned}</View> : null}
       {scroll ? (
         <ScrollView
-          ref={scrollRef}
+          ref={scroller}
+          {...keepsFieldInView}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="gap-4 px-gutter pb-6 pt-1"
         >

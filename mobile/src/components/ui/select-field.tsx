@@ -30,7 +30,7 @@ export function SelectField({
           role="button"
           aria-label={`${field.label}: ${text ?? placeholder}`}
           onPress={() => onPress()}
-          className={`${inputBox(field.error)} flex-1 flex-row items-center gap-2 py-2 active:bg-pressed`}
+          className={`${inputBox(field.error, field.marked)} flex-1 flex-row items-center gap-2 py-2 active:bg-pressed`}
         >
           <Text tone={text ? "primary" : "quiet"} className="flex-1" numberOfLines={2}>
             {text ?? placeholder}

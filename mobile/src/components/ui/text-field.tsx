@@ -13,14 +13,14 @@ export const INPUT_COLORS = {
 } as const;
 
 /** A labelled text input with its error. */
-export function TextField({ label, error, hint, className, ...props }: TextFieldProps) {
+export function TextField({ label, error, hint, marked, className, ...props }: TextFieldProps) {
   return (
-    <Field label={label} error={error} hint={hint} className={className}>
+    <Field label={label} error={error} hint={hint} marked={marked} className={className}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
         textAlignVertical={props.multiline ? "top" : "center"}
-        className={`${inputBox(error)} py-2.5 font-regular text-body text-primary focus:border-accent web:outline-none ${props.multiline ? "h-28" : ""}`}
+        className={`${inputBox(error, marked)} py-2.5 font-regular text-body text-primary focus:border-accent web:outline-none ${props.multiline ? "h-28" : ""}`}
         {...INPUT_COLORS}
         {...props}
       />

@@ -1,0 +1,10 @@
+/** Undefined for a file that this library cannot parse. The server's is more forgiving, and has the last word. */
+export async function countPdfPages(bytes: Uint8Array): Promise<number | undefined> {
+  try {
+    const { PDFDocument, ParseSpeeds } = await import("pdf-lib/dist/pdf-lib.esm.min.js");
+    const options = { ignoreEncryption: true, updateMetadata: false, parseSpeed: ParseSpeeds.Fast };
+    return (await PDFDocument.load(bytes, options)).getPageCount();
+  } catch {
+    return undefined;
+  }
+}
