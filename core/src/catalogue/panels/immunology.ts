@@ -1,0 +1,98 @@
+import { panel } from "../panel";
+
+export const IMMUNOLOGY = panel("blood", [
+  [
+    "C-reactive protein|CRP|PCR?|C-reaktives Protein|Protéine C réactive|Proteína C reactiva|Proteína C reativa|Proteina C reattiva|C-reactief proteïne|Białko C-reaktywne|C-reaktif protein",
+    "mg/L mg/dL=1988-5; nmol/L",
+    "C-reactive protein, which the liver makes as part of the immune response.",
+  ],
+  [
+    "High-sensitivity CRP|hs-CRP|hsCRP|High-sensitivity C-reactive protein|C-reactive protein, cardiac|Cardio CRP|CRP hochsensitiv|CRP ultrasensible|CRP us|PCR ultrasensible|Proteína C reactiva ultrasensible|PCR ultrassensível|Proteína C reativa ultrassensível",
+    "mg/L mg/dL=30522-7",
+    "C-reactive protein, by a method that detects very small amounts.",
+  ],
+  [
+    "Procalcitonin|PCT?|Procalcitonine|Procalcitonina|Prokalcytonina|Prokalsitonin",
+    "ng/mL=33959-8",
+    "Procalcitonin, the protein from which the hormone calcitonin is made.",
+  ],
+  ["Interleukin-6|IL-6|Interleukine 6|Interleucina 6|Interleuchina 6", "pg/mL=26881-3"],
+  [
+    "Rheumatoid factor|RF|RA factor|Rheumafaktor|Facteur rhumatoïde|Factor reumatoide|Fator reumatoide|Fattore reumatoide|Reuma test|Reumafactor|Czynnik reumatoidalny|Romatoid faktör",
+    "IU/mL=11572-5",
+    "Antibodies that bind to other antibodies.",
+  ],
+  [
+    "Anti-CCP|CCP antibodies|CCP-AK|ACPA|Cyclic citrullinated peptide antibody|Anticorps anti-CCP|Anticuerpos anti-CCP",
+    "U/mL",
+  ],
+  [
+    "Antistreptolysin O|ASO|ASLO|ASL|ASOT|ASO titre|Antistreptolysin|Antistreptolysines O|Antiestreptolisina O|Titolo antistreptolisinico|TAS|Antystreptolizyna O",
+    "IU/mL=5370-2",
+    "Antibodies to streptolysin O, a substance made by streptococci.",
+  ],
+  [
+    "Antinuclear antibodies|ANA|ANA screen|Antinuclear antibody|Antinukleäre Antikörper|Anticorps antinucléaires|AAN|Anticuerpos antinucleares|FAN|Fator antinuclear|Anticorpi antinucleo|Przeciwciała przeciwjądrowe|Antinükleer antikor",
+    "",
+    "Antibodies that bind to parts of the cell nucleus.",
+  ],
+  ["Anti-dsDNA|dsDNA antibodies|dsDNA-AK|Anti-DNA|Anticorps anti-ADN natif", "IU/mL"],
+  ["ENA screen|ENA|Anti-ENA"],
+  ["Anti-SSA|Anti-Ro|SS-A|Anti-SS-A", "U/mL"],
+  ["Anti-SSB|Anti-La|SS-B|Anti-SS-B", "U/mL"],
+  ["ANCA|Antineutrophil cytoplasmic antibodies"],
+  ["Anti-MPO|MPO-ANCA|Myeloperoxidase antibodies", "U/mL"],
+  ["Anti-PR3|PR3-ANCA|Proteinase 3 antibodies", "U/mL"],
+  ["Antimitochondrial antibodies|AMA"],
+  ["Smooth muscle antibodies|ASMA"],
+  ["Cardiolipin IgG|Anticardiolipin IgG|Anticardiolipina IgG", "GPL U/mL"],
+  ["Cardiolipin IgM|Anticardiolipin IgM|Anticardiolipina IgM", "MPL U/mL"],
+  [
+    "Tissue transglutaminase IgA|tTG IgA|Anti-tTG IgA|Transglutaminase IgA|Anti-transglutaminase IgA|Antitransglutaminasa IgA|Anti-transglutaminasi IgA",
+    "U/mL=31017-7",
+    "IgA antibodies to tissue transglutaminase, an enzyme found in the gut and elsewhere.",
+  ],
+  ["Tissue transglutaminase IgG|tTG IgG|Anti-tTG IgG|Transglutaminase IgG", "U/mL"],
+  ["Endomysial IgA|EMA IgA|Endomysium IgA|Antiendomisio IgA"],
+  ["GAD antibodies|Anti-GAD|GAD-65|GAD-AK", "IU/mL"],
+  [
+    "Immunoglobulin A|IgA|Total IgA|Immunglobulin A|Immunoglobuline A|Inmunoglobulina A|Imunoglobulina A|Immunoglobulina A",
+    "mg/dL g/L=2458-8",
+    "The class of antibodies found mainly on the linings of the gut and airways.",
+  ],
+  [
+    "Immunoglobulin G|IgG|Total IgG|Immunglobulin G|Immunoglobuline G|Inmunoglobulina G|Imunoglobulina G|Immunoglobulina G",
+    "mg/dL g/L=2465-3",
+    "The commonest class of antibodies in the blood.",
+  ],
+  [
+    "Immunoglobulin M|IgM|Total IgM|Immunglobulin M|Immunoglobuline M|Inmunoglobulina M|Imunoglobulina M|Immunoglobulina M",
+    "mg/dL g/L=2472-9",
+    "The class of antibodies that the body makes first on meeting something new.",
+  ],
+  [
+    "Immunoglobulin E|IgE|Total IgE|Immunglobulin E|Gesamt-IgE|IgE totales|Inmunoglobulina E|Imunoglobulina E|IgE totali|IgE totaal|IgE całkowite",
+    "IU/mL kU/L=19113-0",
+    "The class of antibodies that takes part in responses to allergens and parasites.",
+  ],
+  ["Complement C3|C3|Komplement C3|Complemento C3", "mg/dL g/L=4485-9"],
+  ["Complement C4|C4|Komplement C4|Complemento C4", "mg/dL g/L=4498-2"],
+  ["Free kappa light chains|Kappa free|Freie Kappa-Leichtketten|Chaînes légères libres kappa", "mg/L=36916-5"],
+  ["Free lambda light chains|Lambda free|Freie Lambda-Leichtketten|Chaînes légères libres lambda", "mg/L=33944-0"],
+  ["Kappa/lambda ratio", "=48378-4"],
+  ["Tryptase|Triptasa|Triptasi|Tryptaza", "µg/L=21582-2"],
+  ["CD3 cells|CD3|CD3 T cells|T lymphocytes|Linfocitos T CD3", "/µL=8122-4; %=8124-0"],
+  [
+    "CD4 cells|CD4|CD4 T cells|CD4 lymphocytes|CD3+CD4+|T helper cells|T-Helferzellen|Linfocitos CD4",
+    "/µL=24467-3; %=8123-2",
+  ],
+  ["CD8 cells|CD8|CD8 T cells|CD8 lymphocytes|CD3+CD8+|Linfocitos CD8", "/µL=14135-8; %=8101-8"],
+  ["CD4/CD8 ratio", "=54218-3"],
+  ["CD19 cells|CD19|B lymphocytes|B-Lymphozyten|Linfocitos B", "/µL %"],
+  ["NK cells|Natural killer cells|NK-Zellen|Células NK", "/µL %"],
+  ["HLA-B27"],
+  ["Direct antiglobulin test|Direct Coombs test|DAT|Direkter Coombs-Test|Coombs directo|Coombs direto|Coombs diretto"],
+  [
+    "Indirect antiglobulin test|Indirect Coombs test|Antibody screen|Antikörpersuchtest|RAI|Coombs indirecto|Coombs indireto|Coombs indiretto",
+  ],
+]);
