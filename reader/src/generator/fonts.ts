@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import fontkit from "@pdf-lib/fontkit";
-import { isStandardFont, type PDFDocument } from "pdf-lib";
+import { isStandardFont, type PDFDocument, type PDFFont } from "pdf-lib";
 
 /** Regular and bold. The first three are built into every PDF viewer and lack Polish, Turkish and arrows. */
 const TYPEFACES = {
@@ -17,6 +17,18 @@ const TYPEFACES = {
 export type Typeface = keyof typeof TYPEFACES;
 export type Fonts = Awaited<ReturnType<typeof embedFonts>>;
 
+/** The embedded typeface that stands in for a built-in one where the text needs more letters. */
+export const withAllLetters = (typeface: Typeface): Typeface =>
+  (({ helvetica: "condensed", times: "serif", courier: "mono" }) as Record<string, Typeface>)[typeface] ?? typeface;
+
+/** Measures letter by letter, since pdf-lib measures with kerning but draws without. */
+function measured(font: PDFFont) {
+  const widths: Record<string, number> = {};
+  const widthOf = (text: string) =>
+    [...text].reduce((width, letter) => width + (widths[letter] ??= font.widthOfTextAtSize(letter, 1)), 0);
+  return { font, widthOf };
+}
+
 export async function embedFonts(document: PDFDocument, typeface: Typeface) {
   document.registerFontkit(fontkit);
   const embed = async (name: string) => {
@@ -25,5 +37,5 @@ export async function embedFonts(document: PDFDocument, typeface: Typeface) {
     return document.embedFont(await readFile(file), { subset: true, features: { liga: false } });
   };
   const [regular, bold] = TYPEFACES[typeface];
-  return { regular: await embed(regular), bold: await embed(bold) };
+  return { regular: measured(await embed(regular)), bold: measured(await embed(bold)) };
 }

@@ -10,7 +10,6 @@ export interface KeyRow {
   /** Set only where one page holds results of several dates. */
   date?: string;
   nameAlso?: string[];
-  unitAlso?: (string | null)[];
   /** May be left out, such as an earlier result or the same result in a second unit. */
   optional?: boolean;
   /** Several ranges are printed: the one given here is right, and so is none with a doubt. */
@@ -29,6 +28,5 @@ export interface ReportKey {
   layout: string;
   patientName: string;
   date: string | null;
-  dateAlso: string[];
   rows: KeyRow[];
 }

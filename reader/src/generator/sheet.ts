@@ -104,9 +104,7 @@ export class Sheet {
   }
 
   measure(text: string, { bold, scale = 1 }: Style = {}) {
-    // Letter by letter, since pdf-lib measures with kerning but draws without.
-    const font = this.fonts[bold ? "bold" : "regular"];
-    return [...text].reduce((width, letter) => width + font.widthOfTextAtSize(letter, this.paper.size * scale), 0);
+    return this.fonts[bold ? "bold" : "regular"].widthOf(text) * this.paper.size * scale;
   }
 
   wrap(text: string, width: number, style?: Style) {
@@ -119,6 +117,11 @@ export class Sheet {
     );
   }
 
+  withLeader(text: string, width: number, style?: Style) {
+    const dots = Math.floor((width - this.measure(`${text} `, style)) / this.measure(".", style) - 0.01);
+    return dots > 1 ? `${text} ${".".repeat(dots)}` : text;
+  }
+
   /** Writes on the cursor's line, or some lines below it, and leaves the cursor where it is. */
   text(text: string, x: number, style: Style = {}, linesBelow = 0) {
     if (!text) return;
@@ -127,7 +130,7 @@ export class Sheet {
     this.page.drawText(text, {
       x: align === "left" ? x : x - this.measure(text, style) / (align === "right" ? 1 : 2),
       y: this.page.getHeight() - baseline,
-      font: this.fonts[bold ? "bold" : "regular"],
+      font: this.fonts[bold ? "bold" : "regular"].font,
       size: this.paper.size * scale,
       color: ink(colour),
       rotate: degrees(angle),
@@ -138,7 +141,7 @@ export class Sheet {
   paragraph(text: string, style: Style = {}, indent = 0) {
     const x = this.at({ left: indent, center: 0.5, right: 1 }[style.align ?? "left"]);
     for (const line of this.wrap(text, this.width * (1 - indent), style)) {
-      if (this.y < this.bottom) this.keepTogether(1);
+      this.keepTogether(1);
       this.text(line, x, style);
       this.down(style.scale ?? 1);
     }

@@ -18,7 +18,7 @@ export interface TableReport {
 }
 
 export const PRINTED_COLUMNS: Column<PrintedRow>[] = [
-  { title: "Test", width: 38, cell: (row) => row.name },
+  { title: "Test", width: 38, wraps: true, cell: (row) => row.name },
   { title: "Result", width: 15, cell: (row) => row.value, style: (row) => ({ bold: Boolean(row.flag) }) },
   { title: "Flag", width: 8, cell: (row) => row.flag ?? "", style: () => BOLD },
   { title: "Unit", width: 17, cell: (row) => row.unit },
@@ -35,7 +35,8 @@ export async function tableReport({ patientName, date, rows, rowsPerPage }: Tabl
     sheet.paragraph(`Patient: ${patientName}`);
     sheet.down();
   };
-  sheet.runningFoot = (page, pages) => sheet.paragraph(`Page ${page} of ${pages}`, { ...SMALL, align: "right" });
+  sheet.runningFoot = (page, pages) =>
+    sheet.text(`Page ${page} of ${pages}`, sheet.right, { ...SMALL, align: "right" });
   sheet.runningHead();
   drawTable(sheet, [{ title: "", rows }], { columns: PRINTED_COLUMNS, look: "plain", accent: GREY });
   return (await sheet.finish()).pdf;

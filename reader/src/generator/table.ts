@@ -6,6 +6,10 @@ export interface Column<Row> {
   /** Relative to the other columns. */
   width: number;
   align?: Style["align"];
+  /** Otherwise the column widens to hold its longest line. */
+  wraps?: boolean;
+  /** Dots lead from the text to the next column. */
+  leader?: boolean;
   cell: (row: Row) => string;
   style?: (row: Row) => Style;
   /** A graphic in the cell, given its left edge and width. */
@@ -32,14 +36,31 @@ export interface Table<Row> {
 
 const PADDING = 3;
 
+/** Shares the width as asked, then widens the columns that are too tight at the cost of those with room. */
+function placeColumns<Row>(sheet: Sheet, columns: Column<Row>[], rows: Row[]) {
+  const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
+  const needed = columns.map(({ title, cell, wraps }) => {
+    const pieces = [...title.split(/\s/), ...rows.flatMap((row) => cell(row).split(wraps ? /\s/ : "\n"))];
+    return Math.max(...pieces.map((piece) => sheet.measure(piece, BOLD))) + 2 * PADDING + 1;
+  });
+  const share = sheet.width / sum(columns.map(({ width }) => width));
+  const room = columns.map(({ width }, index) => Math.max(0, width * share - needed[index]!));
+  const roomKept = Math.max(0, sheet.width - sum(needed)) / (sum(room) || 1);
+  const widths = needed.map((width, index) => width + room[index]! * roomKept);
+  return columns.map((column, index) => ({
+    ...column,
+    x: sheet.left + sum(widths.slice(0, index)),
+    width: widths[index]!,
+  }));
+}
+
 export function drawTable<Row>(sheet: Sheet, sections: Section<Row>[], table: Table<Row>) {
   const { columns, look, accent = BLACK, header = "each page", belowIndent = 0.03 } = table;
-  const total = columns.reduce((sum, column) => sum + column.width, 0);
-  const placed = columns.map((column, index) => ({
-    ...column,
-    x: sheet.at(columns.slice(0, index).reduce((sum, { width }) => sum + width, 0) / total),
-    width: (sheet.width * column.width) / total,
-  }));
+  const placed = placeColumns(
+    sheet,
+    columns,
+    sections.flatMap(({ rows }) => rows),
+  );
   type Placed = (typeof placed)[number];
 
   const layOut = (content: (column: Placed) => [string, Style]) => {
@@ -80,7 +101,10 @@ export function drawTable<Row>(sheet: Sheet, sections: Section<Row>[], table: Ta
 
   for (const [sectionIndex, { title, rows }] of sections.entries()) {
     for (const [index, row] of rows.entries()) {
-      const cells = layOut((column) => [column.cell(row), column.style?.(row) ?? {}]);
+      const cells = layOut((column) => {
+        const [text, style = {}] = [column.cell(row), column.style?.(row)];
+        return [column.leader ? sheet.withLeader(text, column.width - 2 * PADDING, style) : text, style];
+      });
       const note = table.below?.(row) ?? "";
       const noteLines = note ? sheet.wrap(note, sheet.width * (1 - belowIndent), SMALL).length : 0;
       const opensSection = index === 0;
