@@ -3,7 +3,7 @@ import {
   specimenInName,
   splitUnit,
   withoutNeutralWords,
-  withoutSpecimen,
+  withoutContext,
   type PrintedTest,
 } from "../names/name-parts";
 import { nameTokens } from "../names/normalize-name";
@@ -21,12 +21,11 @@ function lookUpSynonyms(tokens: string[]): Naming[] {
     if (heads.length === 0) continue;
     const rest = tokens.slice(end);
     const tails = [...lookUp(rest), ...lookUpSynonyms(rest)];
-    const agreed = heads.flatMap((head) => {
+    // Only the longest known beginning is tried, which keeps the search short.
+    return heads.flatMap((head) => {
       const tail = tails.find(({ test }) => test === head.test);
       return tail ? [{ ...head, ambiguous: head.ambiguous && tail.ambiguous }] : [];
     });
-    // Only the longest known head is tried, which keeps the search linear.
-    return agreed;
   }
   return [];
 }
@@ -46,7 +45,7 @@ function namingsFor(printedName: string, specimen: Specimen, anySpecimen = false
   const { name } = splitUnit(printedName);
   const tokens = withoutNeutralWords(nameTokens(name));
   if (tokens.length > MAX_NAME_TOKENS) return [];
-  const plain = withoutSpecimen(tokens, specimen);
+  const plain = withoutContext(tokens, specimen);
   const isPlain = plain.length === tokens.length;
   const unglossed = () => withoutNeutralWords(nameTokens(withoutGloss(name)));
   const readings = [
@@ -55,7 +54,7 @@ function namingsFor(printedName: string, specimen: Specimen, anySpecimen = false
     () => (isPlain ? [] : lookUp(plain)),
     () => lookUpSynonyms(tokens),
     () => (isPlain ? [] : lookUpSynonyms(plain)),
-    () => (name.includes("(") && !isPlain ? lookUp(withoutSpecimen(unglossed(), specimen)) : []),
+    () => (name.includes("(") && !isPlain ? lookUp(withoutContext(unglossed(), specimen)) : []),
   ];
   for (const read of readings) {
     const namings = read().filter(({ test }) => anySpecimen || test.specimen === specimen);
@@ -77,7 +76,8 @@ export function isAmbiguousName({ name, specimen }: PrintedTest): boolean {
   return namingsFor(name, specimen).every(({ ambiguous }) => ambiguous);
 }
 
-const includesUnit = (units: string[], unit: string | null) => units.some((usual) => sameUnit(usual, unit));
+const includesUnit = (units: string[], unit: string | null) =>
+  (units.length > 0 ? units : [""]).some((usual) => sameUnit(usual, unit));
 
 /** The one test that a name, specimen and unit stand for. */
 export function findTest(printed: PrintedTest): CatalogueTest | undefined {
@@ -89,7 +89,7 @@ export function findTest(printed: PrintedTest): CatalogueTest | undefined {
 
 /** A LOINC code names the property too, so glucose in mg/dL and in mmol/L have different ones. */
 export function loincCodeFor(test: CatalogueTest, unit: string | null): string | null {
-  const measure = test.measures.find(({ units }) => includesUnit(units.length > 0 ? units : [""], unit));
+  const measure = test.measures.find(({ units }) => includesUnit(units, unit));
   return measure?.loincCode ?? null;
 }
 

@@ -1,5 +1,5 @@
 import { indexBy, lazy } from "../names/lookup-table";
-import { withoutNeutralWords, withoutSpecimen } from "../names/name-parts";
+import { withoutNeutralWords, withoutContext } from "../names/name-parts";
 import { joinTokens, nameTokens } from "../names/normalize-name";
 import type { CatalogueTest } from "./panel";
 import { CATALOGUE } from "./panels";
@@ -16,11 +16,11 @@ const LINKING_WORDS = new Set(["de", "del", "della", "di", "du", "des", "da", "d
 // Below this length, letters run together are more likely another abbreviation than lost spaces.
 const MIN_SQUEEZED_LENGTH = 5;
 
-/** Drops linking words, plurals and British spellings. */
+/** Drops linking words, plurals and British spellings. DHEAS is no plural, but DHEA sulfate. */
 function stems(tokens: string[]): string[] {
   return tokens
     .filter((token) => !LINKING_WORDS.has(token))
-    .map((token) => (token.length < 5 ? token : token.replace(/[ao]e/g, "e").replace(/s$/, "")));
+    .map((token) => (token.length < 5 || token === "dheas" ? token : token.replace(/[ao]e/g, "e").replace(/s$/, "")));
 }
 
 const wordKey = (tokens: string[]) => joinTokens(stems(tokens));
@@ -33,7 +33,7 @@ function namingsOf(test: CatalogueTest): Naming[] {
       test,
       ambiguous: test.ambiguousAliases.includes(spelling),
       // A blood test's name may need its specimen word: plasma haemoglobin is not haemoglobin.
-      tokens: test.specimen === "blood" ? tokens : withoutSpecimen(tokens, test.specimen),
+      tokens: test.specimen === "blood" ? tokens : withoutContext(tokens, test.specimen),
     };
   });
 }

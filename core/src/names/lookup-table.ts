@@ -16,3 +16,13 @@ export function indexBy<T, K = string>(items: readonly T[], keysOf: (item: T) =>
   }
   return index;
 }
+
+/** Remembers what was worked out from a record, which is never changed in place, for as long as the record lives. */
+export function cachedFor<R extends object, T>(compute: (record: R) => T): (record: R) => T {
+  const cache = new WeakMap<R, T>();
+  return (record) => {
+    const value = cache.get(record) ?? compute(record);
+    cache.set(record, value);
+    return value;
+  };
+}

@@ -1,10 +1,9 @@
 import { findTest } from "../catalogue/find-test";
-import type { CatalogueTest } from "../catalogue/panel";
 import type { Specimen } from "../reading";
 import { quantityKind, type QuantityKind } from "../units";
 import { displayName } from "./describe-biomarker";
 import { completeFromName, COUNT_WORDS, plainTokens, type PrintedTest } from "./name-parts";
-import { indexBy, lazy } from "./lookup-table";
+import { cachedFor, indexBy, lazy } from "./lookup-table";
 import { joinTokens, nameTokens, normalizeName } from "./normalize-name";
 
 export interface MatchableBiomarker {
@@ -23,9 +22,13 @@ export function statedKind({ name, unit }: PrintedTest): QuantityKind | undefine
   return nameTokens(name).some((token) => COUNT_WORDS.has(token)) ? "amount" : undefined;
 }
 
-const catalogueTestOf = ({ name, specimen }: MatchableBiomarker) => findTest({ name, specimen, unit: null });
-
 const plainKey = (name: string, specimen: Specimen) => joinTokens(plainTokens(name, specimen)) || normalizeName(name);
+
+// Saving a report makes a new matcher after each new biomarker, over mostly the same records.
+const aliasKeysOf = cachedFor((biomarker: MatchableBiomarker) => biomarker.aliases.map(normalizeName));
+const identityOf = cachedFor(
+  ({ name, specimen }: MatchableBiomarker) => findTest({ name, specimen, unit: null }) ?? plainKey(name, specimen),
+);
 
 /**
  * Finds the biomarker that a test certainly belongs to: by its own name, then by an alias, then by the same name with
@@ -33,12 +36,8 @@ const plainKey = (name: string, specimen: Specimen) => joinTokens(plainTokens(na
  */
 export function createMatcher<B extends MatchableBiomarker>(biomarkers: B[]): (test: PrintedTest) => B | undefined {
   const byName = indexBy(biomarkers, (biomarker) => [biomarker.normalizedName]);
-  const byAlias = lazy(() => indexBy(biomarkers, (biomarker) => biomarker.aliases.map(normalizeName)));
-  const byIdentity = lazy(() =>
-    indexBy<B, CatalogueTest | string>(biomarkers, (biomarker) => [
-      catalogueTestOf(biomarker) ?? plainKey(biomarker.name, biomarker.specimen),
-    ]),
-  );
+  const byAlias = lazy(() => indexBy(biomarkers, aliasKeysOf));
+  const byIdentity = lazy(() => indexBy(biomarkers, (biomarker) => [identityOf(biomarker)]));
 
   return (printed) => {
     const test = completeFromName(printed);
@@ -53,8 +52,9 @@ export function createMatcher<B extends MatchableBiomarker>(biomarkers: B[]): (t
     // An alias that a user taught for `TG` in mg/dL says nothing about `TG` in ng/mL.
     const unlessRival = (found: B[] = []) =>
       found.filter((biomarker) => {
-        const other = catalogueTestOf(biomarker);
-        return !known || !other || other === known || !other.ambiguousAliases.map(normalizeName).includes(printedKey);
+        const other = identityOf(biomarker);
+        if (!known || other === known || typeof other === "string") return true;
+        return !other.ambiguousAliases.map(normalizeName).includes(printedKey);
       });
     const steps = [
       () => byName.get(shownKey),
@@ -62,7 +62,7 @@ export function createMatcher<B extends MatchableBiomarker>(biomarkers: B[]): (t
       () => byAlias().get(shownKey),
       () => unlessRival(byAlias().get(printedKey)),
       sameTest,
-      () => (known ? [] : byAlias().get(plain)),
+      () => byAlias().get(known ? normalizeName(known.name) : plain),
     ];
 
     for (const step of steps) {

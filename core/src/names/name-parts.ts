@@ -12,7 +12,7 @@ export interface PrintedTest {
 const wordSet = (words: string) => new Set(words.trim().split(/\s+/));
 
 const SPECIMEN_WORDS: Record<Specimen, Set<string>> = {
-  blood: wordSet(`serum plasma blood edta blut vollblut sang sanguin sanguine serique seriques plasmatique suero serico
+  blood: wordSet(`serum plasma blood edta blut sang sanguin sanguine serique seriques plasmatique suero serico
     serica sericos sangre plasmatico plasmatica soro sangue siero sierico sierica ematico bloed surowica surowicy osoczu
     krwi kan is`),
   urine: wordSet(`urine urines urinary urin harn urinaire urinaires orina urina urinario urinaria urinarios urinari mocz
@@ -24,7 +24,7 @@ const SPECIMEN_WORDS: Record<Specimen, Set<string>> = {
 };
 
 // These stay in the name, since they tell one "other" specimen from the next.
-const OTHER_SPECIMENS = wordSet("csf liquor lcr semen seminal sperm synovial pleural ascitic swab sputum");
+const OTHER_SPECIMENS = wordSet("csf liquor semen seminal sperm synovial pleural ascitic swab sputum");
 
 const PREPOSITIONS = wordSet("in im en na no w we dans le la les de del nel nelle nella su sur em");
 
@@ -34,9 +34,12 @@ export const COUNT_WORDS = wordSet(`count counts absolute abs absolut absolu abs
 /** Words that say how a test was measured or reported, and never which test it is. */
 const NEUTRAL_WORDS = wordSet(`percent percentage pourcentage porcentaje percentuale yuzdesi relative relativ rel level
   levels test result value assay dosage dosagem dosaggio determinacion stezenie quantitative quant automated auto
-  calculated calc cal berechnet calcule calculado calculada calcolato berekend wyliczany eclia clia cmia elisa eia hplc
+  eclia clia cmia elisa eia hplc
   ise ifcc ngsp dcct enzymatic enzymatisch jaffe hexokinase photometry spectrophotometry colorimetric
   immunoturbidimetry nephelometry impedance westergren friedewald clauss`);
+
+const CALCULATED_WORDS = wordSet(`calculated calc cal berechnet calcule calculee calculado calculada calcolato calcolata
+  berekend wyliczany hesaplanan`);
 
 /** The specimen that a name itself states, as in `Glucose (urine)`. Blood is only ever assumed. */
 export function specimenInName(tokens: string[]): Specimen | undefined {
@@ -74,9 +77,13 @@ export function withoutNeutralWords(tokens: string[]): string[] {
   return unlessEmpty(kept, tokens);
 }
 
-export function withoutSpecimen(tokens: string[], specimen: Specimen): string[] {
+/**
+ * Drops the specimen and "calculated". Once in a while these make another test, such as plasma haemoglobin or calculated
+ * osmolality, so the catalogue is asked for the whole name first.
+ */
+export function withoutContext(tokens: string[], specimen: Specimen): string[] {
   const kept: string[] = [];
-  for (const token of tokens) {
+  for (const token of tokens.filter((word) => !CALCULATED_WORDS.has(word))) {
     if (!SPECIMEN_WORDS[specimen].has(token)) kept.push(token);
     else if (specimen === "other" && kept.at(-1) === "other") kept.pop();
     // The first word is never a preposition: `Na, serum` is sodium.
@@ -88,5 +95,5 @@ export function withoutSpecimen(tokens: string[], specimen: Specimen): string[] 
 
 /** A name without its unit, its method and its specimen. */
 export function plainTokens(name: string, specimen: Specimen): string[] {
-  return withoutSpecimen(withoutNeutralWords(nameTokens(splitUnit(name).name)), specimen);
+  return withoutContext(withoutNeutralWords(nameTokens(splitUnit(name).name)), specimen);
 }

@@ -1,5 +1,6 @@
 import { distance } from "fastest-levenshtein";
 import { testsNamed } from "../catalogue/find-test";
+import { cachedFor } from "./lookup-table";
 import { statedKind, type MatchableBiomarker } from "./match-biomarker";
 import { completeFromName, plainTokens, type PrintedTest } from "./name-parts";
 
@@ -7,15 +8,10 @@ const MAX_SUGGESTIONS = 3;
 const MIN_LIKENESS = 0.75;
 
 // Suggestions are asked for row after row against one list, whose names are worth splitting only once.
-const spellingCache = new WeakMap<MatchableBiomarker, string[][]>();
-
-function spellingsOf(biomarker: MatchableBiomarker): string[][] {
-  const spellings =
-    spellingCache.get(biomarker) ??
-    [biomarker.name, ...biomarker.aliases].map((name) => plainTokens(name, biomarker.specimen));
-  spellingCache.set(biomarker, spellings);
-  return spellings;
-}
+const spellingsOf = cachedFor(({ name, aliases, specimen }: MatchableBiomarker) => ({
+  nameTokens: plainTokens(name, specimen),
+  squeezed: [name, ...aliases].map((spelling) => plainTokens(spelling, specimen).join("")),
+}));
 
 function spellingLikeness(a: string, b: string): number {
   const longest = Math.max(a.length, b.length, 1);
@@ -39,10 +35,10 @@ export function suggestBiomarkers<B extends MatchableBiomarker>(printed: Printed
   const meanings = testsNamed(test.name);
 
   const likeness = (biomarker: B) => {
-    const spellings = spellingsOf(biomarker);
-    const alike = Math.max(...spellings.map((spelling) => spellingLikeness(joined, spelling.join(""))));
+    const { nameTokens, squeezed } = spellingsOf(biomarker);
+    const alike = Math.max(...squeezed.map((spelling) => spellingLikeness(joined, spelling)));
     const related =
-      isExtended(tokens, spellings[0] ?? []) ||
+      isExtended(tokens, nameTokens) ||
       meanings.some((meaning) => biomarker.name === meaning.name || biomarker.aliases.includes(meaning.name));
     return Math.max(alike, related ? MIN_LIKENESS : 0);
   };

@@ -10,7 +10,7 @@ const PREFIXES = { "": 0, k: 3, d: -1, c: -2, m: -3, u: -6, mc: -6, micro: -6, n
 
 /** Dimension, the prefixes that laboratories use with it, and its spellings. */
 const PREFIXED: [string, (keyof typeof PREFIXES)[], string][] = [
-  ["g", ["", "k", "m", "u", "mc", "micro", "n", "p"], "g gm gms gr gram grams"],
+  ["g", ["", "k", "m", "u", "mc", "micro", "n", "p"], "g gs gm gms gr gram grams"],
   ["l", ["", "d", "m", "u", "mc", "micro", "n", "p", "f"], "l lt ltr litre liter"],
   ["mol", ["", "m", "u", "mc", "micro", "n", "p", "f"], "mol mole moles"],
   ["eq", ["m", "u"], "eq val"],

@@ -19,11 +19,11 @@ export function foldUnit(text: string): string {
     .replace(/^T ?\/ ?[lL]$/, "tera/l")
     .replace(/^MU\b/, "megaunit")
     .replace(/^([mµμunp])M$/, "$1mol/l")
-    .replace(/(^|\s)(?:per|por|par|pro)\s/i, "/");
+    .replace(/(^|\s)(?:(?:per|por|par|pro)\s|p\/)/i, "/");
   return foldText(spelledOut)
     .replace(/μ/g, "u")
     .replace(/[×·]/g, "x")
-    .replace(/[\s.,()[\]{}]/g, "")
+    .replace(/[\s.,_()[\]{}]/g, "")
     .replace(/(mm|u?m|u)\^(?=[23])/g, "$1");
 }
 

@@ -53,6 +53,8 @@ export function repairUnit(text: string, usualUnits: string[] = []): string | nu
   // Most words have none of these, and are turned away without a search.
   if (!/[/\\|%]|^(?:f.|p.|[mµμunp]?g.?[dm].|.?mo.{2,3}|mEq.{1,2}|I?U.[lL])$/.test(text))
     return isUnit(text) ? text : null;
+  // A date or a fraction.
+  if (/^[\d/.,]+$/.test(text)) return null;
   const nearest = nearestUnits(text);
   const usualKeys = usualUnits.map(unitKey);
   const candidates = [...nearest, ...nearest.flatMap((unit) => withOneSlipUndone(unit, HIDDEN_SLIPS))];

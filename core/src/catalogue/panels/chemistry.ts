@@ -146,7 +146,11 @@ export const CHEMISTRY = panel("blood", [
   ],
   [
     "Osmolality|OSM|Osmolalität|Osmolalité|Osmolalidad|Osmolalidade|Osmolalità|Osmolaliteit|Osmolalność",
-    "mOsm/kg mmol/kg",
+    "mOsm/kg=2692-2; mmol/kg",
+  ],
+  [
+    "Osmolality, calculated|Osmolality calc|Osm calc|Serum osmolality, calculated|Osmolalität berechnet|Osmolalité calculée|Osmolalidad calculada",
+    "mOsm/kg=18182-6; mmol/kg",
   ],
   [
     "Total protein|Protein|TP?|TPRO|T. Protein|Gesamteiweiß|Eiweiß gesamt|Gesamtprotein|Protéines totales|Protides totaux|Protidémie|Proteínas totales|Proteínas totais|Proteine totali|Protidemia|Totaal eiwit|Białko całkowite",

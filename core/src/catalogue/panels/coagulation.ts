@@ -12,12 +12,12 @@ export const COAGULATION = panel("blood", [
     "The prothrombin time, given as a percentage of a standard plasma's clotting activity.",
   ],
   [
-    "INR|PT INR|PT/INR|International normalized ratio|International normalised ratio|RNI|RIN",
+    "INR|PT INR?|PT/INR?|International normalized ratio|International normalised ratio|RNI|RIN",
     "=6301-6",
     "The prothrombin time as a ratio that can be compared between laboratories.",
   ],
   [
-    "aPTT|PTT|Activated partial thromboplastin time|Partial thromboplastin time|Partielle Thromboplastinzeit|TCA|Temps de céphaline activée|TTPa|TTP|Tiempo de tromboplastina parcial|Tiempo de tromboplastina parcial activada|Tempo de tromboplastina parcial ativada|Tempo di tromboplastina parziale|Czas kaolinowo-kefalinowy|aPTZ",
+    "aPTT|PTT|Activated partial thromboplastin time|Partial thromboplastin time|Partielle Thromboplastinzeit|TCA?|Temps de céphaline activée|TTPa|TTP|Tiempo de tromboplastina parcial|Tiempo de tromboplastina parcial activada|Tempo de tromboplastina parcial ativada|Tempo di tromboplastina parziale|Czas kaolinowo-kefalinowy|aPTZ",
     "s=14979-9",
     "How long plasma takes to clot after its contact pathway is set off.",
   ],

@@ -103,6 +103,10 @@ export const HORMONES = panel("blood", [
     "The part of testosterone that is not bound to protein.",
   ],
   ["Bioavailable testosterone|Testostérone biodisponible|Testosterona biodisponible", "ng/dL ng/mL nmol/L"],
+  [
+    "Free testosterone, calculated|Free testosterone calc|Freies Testosteron berechnet|Testosterona libre calculada|Testosterona livre calculada",
+    "pg/mL ng/dL pmol/L nmol/L",
+  ],
   ["Free androgen index|FAI|Freier Androgenindex", "%"],
   ["Dihydrotestosterone|DHT|Dihydrotestosteron|Dihidrotestosterona", "pg/mL ng/dL nmol/L"],
   [

@@ -27,7 +27,7 @@ export const IMMUNOLOGY = panel("blood", [
     "U/mL",
   ],
   [
-    "Antistreptolysin O|ASO|ASLO|ASL|ASOT|ASO titre|Antistreptolysin|Antistreptolysines O|Antiestreptolisina O|Titolo antistreptolisinico|TAS|Antystreptolizyna O",
+    "Antistreptolysin O|ASO|ASLO|ASL|ASOT|ASO titre|Antistreptolysin|Antistreptolysines O|Antiestreptolisina O|Titolo antistreptolisinico|TAS?|Antystreptolizyna O",
     "IU/mL=5370-2",
     "Antibodies to streptolysin O, a substance made by streptococci.",
   ],

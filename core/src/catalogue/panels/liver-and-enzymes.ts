@@ -61,7 +61,7 @@ export const LIVER_AND_ENZYMES = panel("blood", [
   ],
   ["Pancreatic amylase|Pankreas-Amylase|Amilasa pancreática|Amilasi pancreatica", "U/L=1805-1"],
   [
-    "Lipase|LIPA|LIP|Lipasémie|Lipasa|Lipasi|Lipaza|Lipaz",
+    "Lipase|LIPA|LIP?|Lipasémie|Lipasa|Lipasi|Lipaza|Lipaz",
     "U/L=3040-3; µkat/L",
     "Lipase, an enzyme from the pancreas that digests fat.",
   ],
