@@ -1,6 +1,6 @@
 import { completeTestName, findTest } from "../catalogue";
 import { createMatcher, describeBiomarker, foldText, type PrintedTest } from "../names";
-import type { Biomarker, Result } from "../records";
+import type { Biomarker } from "../records";
 
 export interface NameCompletion {
   name: string;
@@ -36,11 +36,6 @@ export function createNameCompleter(biomarkers: Biomarker[], limit: number) {
       .map((test) => ({ name: describeBiomarker(test).name }));
     return [...own, ...known].slice(0, limit);
   };
-}
-
-export function lastResultOf(biomarker: Biomarker, results: Result[]): Result | undefined {
-  const own = results.filter((result) => result.biomarkerId === biomarker.id);
-  return own.sort((a, b) => a.takenOn.localeCompare(b.takenOn)).at(-1);
 }
 
 export const usualUnits = (test: PrintedTest) => findTest(test)?.units ?? [];

@@ -41,12 +41,9 @@ export function sameReading(a: Measurement, b: Measurement) {
   return a.value === b.value && comparableText(a.valueText) === comparableText(b.valueText) && sameUnit(a.unit, b.unit);
 }
 
-/** The last result before the date or, for a report older than the whole history, the first one after it. */
+/** From a history that runs newest first: the last result before the date or, failing that, the first one after it. */
 export function nearestResult(history: Result[], date: string): Result | undefined {
-  const byDate = [...history].sort((a, b) =>
-    `${a.takenOn} ${a.createdAt}`.localeCompare(`${b.takenOn} ${b.createdAt}`),
-  );
-  return byDate.filter(({ takenOn }) => takenOn < date).at(-1) ?? byDate.find(({ takenOn }) => takenOn > date);
+  return history.find(({ takenOn }) => takenOn < date) ?? history.filter(({ takenOn }) => takenOn > date).at(-1);
 }
 
 const shown = (measurement: Measurement, decimalMark: DecimalMark) =>

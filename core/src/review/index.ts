@@ -1,5 +1,5 @@
 export { buildSave } from "./build-save";
-export { biomarkersNamed, createNameCompleter, lastResultOf, usualUnits, type NameCompletion } from "./completion";
+export { biomarkersNamed, createNameCompleter, usualUnits, type NameCompletion } from "./completion";
 export type { Concern } from "./concerns";
 export * from "./dates";
 export * from "./draft";

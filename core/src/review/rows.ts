@@ -1,5 +1,7 @@
+import { historyOf } from "../history";
 import { resultIdForRow } from "../ids";
 import type { Records, Result } from "../records";
+import { descending, groupBy } from "../sorting";
 import type { DecimalMark } from "../typed-numbers";
 import { jumpConcern, nearestResult, readingConcerns, sameDayConcern, sameReading, type Concern } from "./concerns";
 import { dateFor, dateKey, sharesDateDoubt, type ReviewSource } from "./dates";
@@ -29,17 +31,11 @@ export function isBlank({ read, typed }: ParsedRow) {
   return !read && [typed.name, typed.value, typed.unit, typed.refLow, typed.refHigh].every((text) => !text.trim());
 }
 
-function append<Item>(groups: Map<string, Item[]>, key: string, item: Item) {
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
-}
-
 /** Gives the function that holds a draft's rows against one profile's history, and against each other. */
 export function createReviewer(history: Pick<Records, "biomarkers" | "results">, decimalMark: DecimalMark) {
   const parseRow = createRowParser(history.biomarkers, decimalMark);
-  const resultsOf = new Map<string, Result[]>();
-  for (const result of history.results) append(resultsOf, result.biomarkerId, result);
+  const resultsOf = groupBy(history.results, (result) => result.biomarkerId);
+  const histories = new Map([...resultsOf].map(([id, results]) => [id, historyOf({ id }, results)]));
 
   return (source: ReviewSource, draft: ReviewDraft): ReviewRow[] => {
     const documentId = source.rows[0]?.documentId;
@@ -52,7 +48,7 @@ export function createReviewer(history: Pick<Records, "biomarkers" | "results">,
       const { measurement, typed, seriesKey } = parsed;
       const key = dateKey(read, source);
       const takenOn = typed.takenOn ?? dateFor(key, source, draft);
-      const series = resultsOf.get(seriesKey) ?? [];
+      const series = histories.get(seriesKey) ?? [];
       const nearest = nearestResult(series, takenOn);
       const saved = series.filter((result) => result.takenOn === takenOn);
       const listed = listedOn.get(`${seriesKey} ${takenOn}`) ?? [];
@@ -81,7 +77,7 @@ export function createReviewer(history: Pick<Records, "biomarkers" | "results">,
 
       const include = !isBlank(parsed) && (edit?.include ?? (!duplicate && (read?.include ?? true)));
       const row = { ...parsed, id, dateKey: key, takenOn, nearest, duplicate, include, concerns };
-      append(listedOn, `${seriesKey} ${takenOn}`, row);
+      listedOn.set(`${seriesKey} ${takenOn}`, [...listed, row]);
       return row;
     }
 
@@ -115,8 +111,8 @@ export interface RowGroup {
 /** Doubtful rows, which keep their place once confirmed, then the others by date, newest first. */
 export function groupRows(rows: ReviewRow[]): RowGroup[] {
   const isDoubtful = (row: ReviewRow) => hasFaults(row) || (row.concerns.length > 0 && (row.include || !row.duplicate));
-  const byDate = new Map<string, ReviewRow[]>();
-  for (const row of rows) if (!isDoubtful(row)) append(byDate, row.takenOn, row);
-  const dated = [...byDate].sort(([a], [b]) => b.localeCompare(a)).map(([date, rows]) => ({ date, rows }));
+  const plain = rows.filter((row) => !isDoubtful(row));
+  const byDate = groupBy(plain, (row) => row.takenOn);
+  const dated = [...byDate].sort(([a], [b]) => descending(a, b)).map(([date, rows]) => ({ date, rows }));
   return [{ date: null, rows: rows.filter(isDoubtful) }, ...dated].filter((group) => group.rows.length > 0);
 }

@@ -1,6 +1,6 @@
 import type { Doubt, TypedMeasurement } from "@lab-tracker/core";
 import { useFormikContext } from "formik";
-import { useRef, type RefObject } from "react";
+import { useRef, type ReactNode, type RefObject } from "react";
 import { Platform, View, type TextInput } from "react-native";
 import { FormText, type TextFieldProps } from "@/components/ui";
 
@@ -15,10 +15,12 @@ interface MeasurementFieldsProps {
   onFocusField?: (field: keyof TypedMeasurement) => void;
   /** What the return key does in the last field. */
   onSubmit?: () => void;
+  /** Under the value and the unit. */
+  children?: ReactNode;
 }
 
 /** Value, unit and range, inside a formik form on `typedMeasurementSchema`. */
-export function MeasurementFields({ marked = [], valueRef, onFocusField, onSubmit }: MeasurementFieldsProps) {
+export function MeasurementFields({ marked = [], valueRef, onFocusField, onSubmit, children }: MeasurementFieldsProps) {
   const { setFieldTouched, submitForm, values } = useFormikContext<TypedMeasurement>();
   const unit = useRef<TextInput>(null);
   const low = useRef<TextInput>(null);
@@ -49,6 +51,7 @@ export function MeasurementFields({ marked = [], valueRef, onFocusField, onSubmi
         />
         <FormText {...field("unit", "unit")} label="Unit" ref={unit} onSubmitEditing={() => low.current?.focus()} />
       </View>
+      {children}
       <View className="flex-row gap-3">
         <FormText
           {...field("refLow", "range")}

@@ -1,0 +1,28 @@
+import { Button, Notice } from "@/components/ui";
+import { useAction } from "@/hooks/use-action";
+import { submit } from "@/lib/actions";
+
+interface RefusedFileProps {
+  documentId: string;
+  message: string | undefined;
+  onRemoved: () => void;
+}
+
+/** The server would not take the file, so the document has nothing to show. */
+export function RefusedFile({ documentId, message = "The server refused it.", onRemoved }: RefusedFileProps) {
+  const removal = useAction(async () => {
+    await submit("deleteDocument", { id: documentId, keepResults: true });
+    onRemoved();
+  });
+  return (
+    <Notice tone="danger" title="This file could not be added" message={removal.error ?? message}>
+      <Button
+        size="small"
+        variant="secondary"
+        label="Remove and choose another"
+        busy={removal.busy}
+        onPress={removal.run}
+      />
+    </Notice>
+  );
+}
