@@ -1,30 +1,47 @@
-import type { ReadRow } from "@lab-tracker/core";
-import type { Findings, PageWords, Word } from "./types";
+import { measurementsOf } from "./fields/measurements";
+import { commonMark } from "./fields/numbers";
+import { patientIn } from "./fields/patient";
+import { numeralsOf } from "./fields/quantities";
+import { calendarOf } from "./fields/report-date";
+import { rowOf } from "./fields/rows";
+import { specimensOf } from "./fields/specimens";
+import { SURE_EVIDENCE } from "./layout/evidence";
+import { assignHeaders } from "./layout/headers";
+import { isNumeric } from "./layout/kinds";
+import { linesOf } from "./layout/lines";
+import { has, lineOf } from "./layout/model";
+import { candidatesOn } from "./layout/page";
+import type { Findings, PageWords } from "./types";
 
-const RESULT_LINE = /^(\p{L}.*?) (\d+(?:[.,]\d+)?) (\S+) (\d+(?:[.,]\d+)?) ?[-–] ?(\d+(?:[.,]\d+)?)$/u;
-const toNumber = (text = "") => Number(text.replace(",", "."));
+/** Finds the results, the date and the patient in a report's positioned words. See docs/reader.md. */
+export function analyse(pages: PageWords[], { locale }: { locale: string }): Findings {
+  const pageLines = pages.map(linesOf);
+  const lines = pageLines.flat();
+  assignHeaders(lines);
 
-function rowsOf(page: PageWords): ReadRow[] {
-  const lines: Word[][] = [];
-  for (const word of page.words.toSorted((a, b) => a.top - b.top)) {
-    const line = lines.at(-1);
-    if (line?.[0] && (word.top + word.bottom) / 2 < line[0].bottom) line.push(word);
-    else lines.push([word]);
-  }
-  return lines.flatMap((line) => {
-    const words = line.toSorted((a, b) => a.left - b.left);
-    const [, rawName, value, unit, low, high] = RESULT_LINE.exec(words.map((word) => word.text).join(" ")) ?? [];
-    if (!rawName || !unit || !words[0]) return [];
-    const range = { refLow: toNumber(low), refHigh: toNumber(high), rangeText: `${low}-${high}` };
-    const rest = { valueText: null, flag: null, specimen: "blood" as const, testDate: null, doubts: [] };
-    return [{ page: page.number, box: words[0].box, rawName, value: toNumber(value), unit, ...range, ...rest }];
+  const found = pageLines.flatMap(candidatesOn);
+  // Letters, bills and prescriptions have lines that could be results, but none that surely is one.
+  const isLabReport = found.some(({ evidence, value }) => evidence >= SURE_EVIDENCE || has(value, "verdict"));
+  const candidates = isLabReport ? found : [];
+  const measured = candidates.flatMap((candidate) =>
+    measurementsOf(candidate).map((measurement) => ({ candidate, measurement })),
+  );
+
+  const patient = patientIn(lines);
+  const specimens = specimensOf(candidates, lines);
+  const decimalMark = commonMark(
+    candidates.flatMap(({ fields, attached }) => [...fields, ...attached.flat()].filter(isNumeric).flatMap(numeralsOf)),
+  );
+  const calendar = calendarOf(
+    lines,
+    candidates.map(lineOf),
+    measured.flatMap(({ measurement }) => measurement.date ?? []),
+    locale,
+  );
+
+  const rows = measured.map(({ candidate, measurement }) => {
+    const testDate = calendar.dateOf(lineOf(candidate), measurement.date);
+    return rowOf(candidate, measurement, { patient, decimalMark, specimen: specimens.get(candidate)!, testDate });
   });
+  return { rows, date: calendar.date, dateDoubt: calendar.doubt, patientName: patient.name ?? null };
 }
-
-/** Finds the results in a report's positioned words. */
-export const analyse: (pages: PageWords[], options: { locale: string }) => Findings = (pages) => ({
-  rows: pages.flatMap(rowsOf),
-  date: null,
-  dateDoubt: null,
-  patientName: null,
-});

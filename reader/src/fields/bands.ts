@@ -1,0 +1,53 @@
+import { BAND_TERMS } from "../layout/kinds";
+import { has, mentions, type Token } from "../layout/model";
+import { weigh } from "../weighing";
+import type { Patient } from "./patient";
+import { isAgeSpan, type PrintedRange } from "./printed-ranges";
+
+const WEIGHTS = {
+  usual: 2,
+  unusual: -4,
+  ownSex: 2,
+  otherSex: -5,
+  ownAge: 2,
+  otherAge: -5,
+  subgroup: -2,
+  /** Such as "Reference range:", with nothing to narrow it. */
+  general: 3,
+};
+const ADULT_AGE = 18;
+
+function fitsAge(label: Token[], age: number | undefined): boolean | undefined {
+  const span = label.find(isAgeSpan);
+  if (span && !mentions(label, "years")) return age === undefined || age > 0 ? false : undefined;
+  if (span && age !== undefined) return age >= Number(span.low ?? 0) && age <= Number(span.high ?? Infinity);
+  if (span) return Number(span.high ?? Infinity) <= ADULT_AGE ? false : undefined;
+  return mentions(label, "adult") ? (age ?? ADULT_AGE) >= ADULT_AGE : undefined;
+}
+
+function fitOf(range: PrintedRange, isFirst: boolean, { sex, age }: Patient): number {
+  const { label } = range;
+  const forSex = (["male", "female"] as const).filter((term) => mentions(label, term));
+  const ageFit = fitsAge(label, age);
+  const unusual = label.some((token) => has(token, "otherBand") && !has(token, "usualBand"));
+  const isPlain = label.every((token) => token.kind === "unit" || has(token, "rangeHeading", "otherFlag", "connector"));
+  return weigh(WEIGHTS, {
+    usual: !unusual && mentions(label, "usualBand"),
+    unusual,
+    ownSex: sex && forSex.includes(sex),
+    otherSex: sex && forSex.length > 0 && !forSex.includes(sex),
+    ownAge: ageFit === true,
+    otherAge: ageFit === false,
+    subgroup: mentions(label, "subgroup"),
+    general: isFirst && isPlain && !mentions(label, ...BAND_TERMS),
+  });
+}
+
+/** Of several ranges, the one that applies to the patient. None, if the report does not single one out. */
+export function applicableRange(ranges: PrintedRange[], patient: Patient): PrintedRange | undefined {
+  const [first, second] = ranges
+    .map((range, index) => ({ range, fit: fitOf(range, index === 0, patient) }))
+    .sort((a, b) => b.fit - a.fit);
+  if (!first || first.fit < 0) return undefined;
+  return !second || first.fit > second.fit ? first.range : undefined;
+}

@@ -1,0 +1,87 @@
+import { roleAt } from "../layout/columns";
+import { overlapOf } from "../layout/geometry";
+import { BAND_TERMS, isFlag, isRange } from "../layout/kinds";
+import { beside, byCell, has, is, mentions, type Token } from "../layout/model";
+
+/** A reference range with its limits as printed. */
+export interface PrintedRange {
+  tokens: Token[];
+  low?: string;
+  high?: string;
+  /** The words that say whom or what it is for. */
+  label: Token[];
+  /** Set where nothing but their place says that the numbers are a range. */
+  guessed?: boolean;
+}
+
+const roughly = (numeral = "") => Number(numeral.replace(/\s/g, "").replace(",", "."));
+
+/** `18-60 years` says whom a range is for. */
+export const isAgeSpan = (token: Token) =>
+  isRange(token) &&
+  (has(beside(token, 1), "years") || /^(?:days?|weeks?|months?|wks?)$/i.test(beside(token, 1)?.text ?? ""));
+
+/** Some forms write `4.5:6` for 4.5 to 6. */
+const isColonRange = (token: Token) =>
+  is(token, "ratio") &&
+  token.cell.tokens.length <= 2 &&
+  roughly(token.low) < roughly(token.high) &&
+  (roleAt(token) === "range" || !/^\d\d?:\d\d/.test(token.text));
+
+const isLimits = (token: Token) =>
+  (isRange(token) && !isAgeSpan(token) && roleAt(token) !== "previous") || isColonRange(token);
+
+function labelOf(range: Token, run: Token[], above: Token[]): Token[] {
+  const cells = byCell(run);
+  const own = cells.find((tokens) => tokens.includes(range))!;
+  const at = own.indexOf(range);
+  const before = own.slice(own.findLastIndex((token, index) => index < at && isLimits(token)) + 1, at);
+  const next = own.findIndex((token, index) => index > at && isLimits(token));
+  const after = own.slice(at + 1, next < 0 ? undefined : next);
+  const isLabel = (tokens: Token[] | undefined) => tokens && !tokens.some(isLimits) && mentions(tokens, ...BAND_TERMS);
+  const labelsLead = own.slice(0, own.findIndex(isLimits)).some((token) => is(token, "word") || isAgeSpan(token));
+  const inCell = labelsLead ? (isLabel(before) ? before : [...before, ...(next < 0 ? after : [])]) : after;
+  if (isLabel(inCell)) return inCell;
+
+  // Beside a value, a lone "High" is its flag.
+  const hasValue = run.some((token) => is(token, "number") && !beside(token, -1));
+  const isApart = (tokens: Token[] | undefined) =>
+    isLabel(tokens) &&
+    !(hasValue && isFlag(tokens![0]) && !tokens![0]!.cell.text.endsWith(":") && roleAt(tokens![0]!) !== "range");
+  const [left, right] = [cells[cells.indexOf(own) - 1], cells[cells.indexOf(own) + 1]];
+  const over = byCell(above).find((tokens) => overlapOf(tokens[0]!.cell, range) > 0 && !tokens.some(isLimits));
+  return [left, right, over].find(isApart) ?? inCell;
+}
+
+/** Limits in columns of their own, with no dash between them. */
+function splitRange(run: Token[]): PrintedRange | undefined {
+  const numbers = run.filter((token) => is(token, "number") && !token.bracketed);
+  const [low, high] = (["low", "high"] as const).map((role) => numbers.find((token) => roleAt(token) === role));
+  if (low ?? high) return { tokens: [low ?? [], high ?? []].flat(), low: low?.text, high: high?.text, label: [] };
+
+  const spare = numbers.filter((token) => [undefined, "range"].includes(roleAt(token)) && !/^0\d/.test(token.text));
+  const [first, second] = spare;
+  if (first && second && spare.length === 2 && roughly(first.text) < roughly(second.text)) {
+    return { tokens: spare, low: first.text, high: second.text, label: [], guessed: roleAt(first) !== "range" };
+  }
+  // `- 35` is a range that is open below.
+  const isOpen = first && (beside(first, -1)?.text === "-" || first.text.startsWith("-")) && spare.length === 1;
+  return isOpen
+    ? { tokens: [first], high: first.text.replace("-", ""), label: [], guessed: roleAt(first) !== "range" }
+    : undefined;
+}
+
+/** The ranges among a result's tokens, line by line. The first line is the value's own. */
+export function rangesIn(lines: Token[][], values: Token[]): PrintedRange[] {
+  const ranges = lines.flatMap((run, index) =>
+    run
+      .filter((token) => isLimits(token) && !values.includes(token))
+      .map((token): PrintedRange => {
+        const above = index > 1 ? lines[index - 1]! : [];
+        return { tokens: [token], low: token.low, high: token.high, label: labelOf(token, run, above) };
+      }),
+  );
+  if (ranges.some(({ tokens }) => lines[0]!.includes(tokens[0]!))) return ranges;
+  const split = splitRange(lines[0]!.filter((token) => !values.includes(token)));
+  return split ? [split, ...ranges] : ranges;
+}

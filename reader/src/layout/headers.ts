@@ -1,0 +1,113 @@
+import type { Term } from "../languages/language";
+import { around, overlapOf } from "./geometry";
+import { isRange } from "./kinds";
+import { has, is, type Cell, type Column, type Line, type Role, type Token } from "./model";
+
+/** Where a heading names several roles, as "Previous result" does, the first in this list holds. */
+const HEADINGS: [Role, Term][] = [
+  ["previous", "previousHeading"],
+  ["range", "rangeHeading"],
+  ["unit", "unitHeading"],
+  ["value", "valueHeading"],
+  ["low", "lowHeading"],
+  ["high", "highHeading"],
+  ["flag", "flagHeading"],
+  ["name", "nameHeading"],
+  ["other", "otherHeading"],
+  ["date", "plainDate"],
+];
+const TELLING_ROLES: Role[] = ["name", "value", "previous", "unit", "range", "low"];
+const LONGEST_HEADING = 7;
+/** How many lines may stand between two parts of one header, such as its dates and its other headings. */
+const HEADER_DEPTH = 4;
+/** The distance, in heights of the type, within which a line continues the headings above or below it. */
+const WRAP_DISTANCE = 1.9;
+
+const roleOf = (tokens: Token[]) => HEADINGS.find(([, term]) => tokens.some((token) => has(token, term)))?.[0];
+const rankOf = (role: Role | undefined) => (role ? HEADINGS.findIndex(([other]) => other === role) : Infinity);
+
+function columnOf(tokens: Token[]): Column {
+  const date = tokens.find((token) => is(token, "date"));
+  const unit = tokens.find((token) => is(token, "unit") && token.terms.length === 0);
+  const isLabelled = date && tokens.some((token) => is(token, "word") && !roleOf([token]));
+  const role = tokens.length > LONGEST_HEADING ? undefined : roleOf(tokens);
+  // "Test result" heads values, but "Test name", "Test method" and "Test date" do not.
+  return { ...around(tokens), role, unit, date: isLabelled && !role ? undefined : date };
+}
+
+/** Narrow columns run their headings together, so a cell of nothing but headings or dates is cut up again. */
+function columnsIn({ tokens }: Cell): Column[] {
+  const roles = tokens.map((token) => roleOf([token]));
+  const dates = tokens.filter((token) => is(token, "date"));
+  if (dates.length > 1) return tokens.map((token) => columnOf([token]));
+  const distinct = new Set(roles.filter(Boolean)).size;
+  const isRun = distinct > 3 || (distinct > 1 && roles.every(Boolean) && !roles.includes("previous"));
+  return isRun ? tokens.map((token) => columnOf([token])) : [columnOf(tokens)];
+}
+
+const isMeasured = ({ cells }: Line) =>
+  cells.some(
+    ({ tokens }) =>
+      tokens.length <= 4 &&
+      (isRange(tokens[0]) || (is(tokens[0], "number") && (is(tokens[1], "unit") || /[.,]/.test(tokens[0]!.text)))),
+  );
+
+function isHeader(line: Line, columns: Column[]): boolean {
+  const dated = columns.filter(
+    (column, index) => column.date && (columns[index - 1]?.date ?? columns[index + 1]?.date),
+  );
+  if (dated.length > 1) return !line.cells.slice(1).some(({ text }) => /\p{L}{4}.*:/u.test(text));
+  const roles = new Set(columns.map(({ role, date }) => role ?? (date && "value")));
+  const headed = columns.filter(({ role, date }) => role ?? date).length;
+  const hasLabels = line.cells.some(({ text }) => /: ?[\p{L}\d]/u.test(text.replace(/\d:\d/g, "")));
+  const hasNumbers = line.cells.some(({ tokens }, index) => index > 0 && is(tokens[0], "number"));
+  const telling = TELLING_ROLES.filter((role) => roles.has(role)).length;
+  return telling >= (hasLabels || hasNumbers ? 3 : 2) && headed >= columns.length / 2;
+}
+
+function merged(upper: Column[], lower: Column[]): Column[] {
+  const columns = [...upper];
+  for (const column of lower) {
+    const under = columns.filter((other) => overlapOf(other, column) > 0);
+    const [other] = under;
+    const spansSeveral = other && lower.filter((sibling) => overlapOf(other, sibling) > 0).length > 1;
+    if (!other) columns.push(column);
+    else if (under.length > 1)
+      under.forEach((part) => (part.role = column.role === "previous" ? "previous" : part.role));
+    else {
+      const keepsOwn = rankOf(column.role) < rankOf(other.role) || column.role === "low" || column.role === "high";
+      const role = keepsOwn ? column.role : other.role;
+      const joined = { ...column, role, date: column.date ?? other.date, unit: column.unit ?? other.unit };
+      if (spansSeveral) columns.push(joined);
+      else columns[columns.indexOf(other)] = { ...joined, ...around([other, column]) };
+    }
+  }
+  const isReplaced = (column: Column) =>
+    upper.includes(column) && lower.filter((part) => overlapOf(part, column) > 0).length > 1;
+  return columns.filter((column) => !isReplaced(column)).sort((a, b) => a.left - b.left);
+}
+
+/** Tells every line of a report which header it stands under. A header holds until the next, across pages too. */
+export function assignHeaders(lines: Line[]) {
+  const headings = lines.map((line) => (isMeasured(line) ? [] : line.cells.flatMap(columnsIn)));
+  const continues = (index: number, header: Line) => {
+    const [line, columns = []] = [lines[index], headings[index]];
+    if (line?.page !== header.page || Math.abs(line.level - header.level) > WRAP_DISTANCE * header.size) return false;
+    return columns.length > 0 && columns.every(({ role, date, unit }) => role ?? date ?? unit) && !line.isHeader;
+  };
+
+  let columns: Column[] = [];
+  let depth = Infinity;
+  for (const [index, line] of lines.entries()) {
+    if (line.page.source === "ocr" && line.index === 0) columns = [];
+    if (!line.isHeader && isHeader(line, headings[index]!)) {
+      const parts = [index - 1, index, index + 1].filter((at) => at === index || continues(at, line));
+      const own = parts.map((at) => headings[at]!).reduce(merged);
+      const repeats = own.some(({ role }) => role === "name") && columns.some(({ role }) => role === "name");
+      columns = depth <= HEADER_DEPTH && !repeats ? merged(columns, own) : own;
+      for (const at of parts) lines[at]!.isHeader = true;
+      depth = 0;
+    } else if (!line.isHeader) depth = isMeasured(line) ? Infinity : depth + 1;
+    line.columns = columns;
+  }
+}

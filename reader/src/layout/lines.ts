@@ -1,0 +1,87 @@
+import { lex } from "../fields/lexer";
+import { plainCharacters, repairDigits } from "../fields/look-alikes";
+import type { PageWords } from "../types";
+import { median } from "../weighing";
+import type { Cell, Line, Token } from "./model";
+import { phraseLines, phraseOf, type Phrase } from "./phrases";
+
+const textOf = (phrase: Phrase | undefined) => phrase?.words.map(({ text }) => text).join(" ") ?? "";
+
+const LONE_NUMBER = /^[([]? ?-?\d[\d.,]*$/;
+const LINK = /^(?:[-~àa]|to|bis)$/;
+
+/** How many of the next phrases continue this one: limits set in columns of their own are still one range. */
+function continuations(line: Phrase[], index: number): number {
+  const [text = "", next = "", third = ""] = [0, 1, 2].map((offset) => textOf(line[index + offset]));
+  if (/^(?:[<>≤≥]=?|[([:])$/.test(text) && next) return 1;
+  if (/^[([]? ?\d[\d.,]* ?-$/.test(text) && /^\d[\d.,]*(?![\d.,]| ?-)/.test(next)) return 1;
+  if (!LONE_NUMBER.test(text)) return 0;
+  const rises = (high: string) => parseFloat(text.replace(",", ".").replace(/[([]/, "")) < parseFloat(high);
+  const limit = (rest: string) => /^\+?\d[\d.,]*(?![\d.,]| ?- ?\d)/.exec(rest)?.[0].replace(",", ".") ?? "";
+  const hasValue = line.some((phrase, at) => (at < index || at > index + 2) && /^[<>*+ ]*\d/.test(textOf(phrase)));
+  if (LINK.test(next) && limit(third) && hasValue) return 2;
+  const followsValue = line.slice(0, index).some((phrase) => /^[<>*+ ]*\d/.test(textOf(phrase)));
+  return next.startsWith("-") && rises(limit(next.slice(1).trim())) && followsValue ? 1 : 0;
+}
+
+function withSpreadRangesJoined(line: Phrase[]): Phrase[] {
+  const joined = [...line];
+  for (let index = 0; index < joined.length; index++) {
+    const count = continuations(joined, index);
+    if (count === 0) continue;
+    const parts = joined.slice(index, index + count + 1);
+    joined.splice(index--, count + 1, phraseOf(parts.flatMap(({ words }) => words)));
+  }
+  return joined;
+}
+
+function cellOf(phrase: Phrase, line: Line): Cell {
+  const { words, left, top, right, bottom, size } = phrase;
+  const text = textOf(phrase);
+  const cell: Cell = { left, top, right, bottom, size, text, line, tokens: [], bold: words[0]?.bold ?? false };
+  let offset = 0;
+  const spans = words.map((word) => ({ word, start: offset, end: (offset += word.text.length + 1) - 1 }));
+  const xAt = ({ word, start }: (typeof spans)[number], position: number) =>
+    word.left + ((word.right - word.left) * (position - start)) / word.text.length;
+
+  cell.tokens = lex(text).map(({ kind, start, end, terms, low, high }): Token => {
+    const covered = spans.filter((span) => span.start < end && span.end > start);
+    const [first, last] = [covered[0]!, covered.at(-1)!];
+    const opened = Math.max(text.lastIndexOf("(", start), text.lastIndexOf("[", start));
+    return {
+      kind,
+      start,
+      end,
+      terms,
+      low,
+      high,
+      cell,
+      text: text.slice(start, end),
+      words: covered.map(({ word }) => word),
+      bracketed: opened > Math.max(text.lastIndexOf(")", start), text.lastIndexOf("]", start)),
+      left: xAt(first, start),
+      right: xAt(last, end),
+      top: first.word.top,
+      bottom: first.word.bottom,
+    };
+  });
+  return cell;
+}
+
+/** A page as lines of cells of typed tokens. */
+export function linesOf(page: PageWords): Line[] {
+  const words = page.words
+    .map((word) => ({ ...word, text: plainCharacters(word.text) }))
+    .filter(({ text }) => text !== "")
+    .map((word) => (page.source === "ocr" ? repairDigits(word) : word));
+  const lines = phraseLines({ ...page, words }).map((phrases) => {
+    const level = median(phrases.map((phrase) => phrase.level))!;
+    const size = median(phrases.map((phrase) => phrase.size))!;
+    const line: Line = { page, index: 0, level, size, cells: [], tokens: [], columns: [], isHeader: false };
+    const cells = withSpreadRangesJoined(phrases).map((phrase) => cellOf(phrase, line));
+    line.cells = cells.filter(({ tokens }) => tokens.length > 0);
+    line.tokens = line.cells.flatMap(({ tokens }) => tokens);
+    return line;
+  });
+  return lines.filter(({ cells }) => cells.length > 0).map((line, index) => Object.assign(line, { index }));
+}
