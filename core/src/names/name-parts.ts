@@ -36,7 +36,8 @@ const NEUTRAL_WORDS = wordSet(`percent percentage pourcentage porcentaje percent
   levels test result value assay dosage dosagem dosaggio determinacion stezenie quantitative quant automated auto
   eclia clia cmia elisa eia hplc
   ise ifcc ngsp dcct enzymatic enzymatisch jaffe hexokinase photometry spectrophotometry colorimetric
-  immunoturbidimetry nephelometry impedance westergren friedewald clauss`);
+  immunoturbidimetry nephelometry impedance westergren friedewald clauss method estimation standardised
+  differential ia ms lc sls`);
 
 const CALCULATED_WORDS = wordSet(`calculated calc cal berechnet calcule calculee calculado calculada calcolato calcolata
   berekend wyliczany hesaplanan`);

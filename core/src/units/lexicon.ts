@@ -43,13 +43,17 @@ const NAMED: [string, number, string][] = [
   ["lpf", 0, "lpf"],
   ["field", 0, "field campo champ gf gesichtsfeld veld wpw pw saha alan"],
   ["copies", 0, "copies copy kopien copias copie kopii kopya cp"],
+  ["log copies", 0, "logcopies logcopias"],
+  ["log u", 0, "logiu logui"],
+  ["2h", 0, "2h"],
+  ["12h", 0, "12h"],
   ["cfu", 0, "cfu ufc kbe kve jtk kob"],
   ["", 0, "cell cells zellen cellules celulas cellule cel cellen hucre elements elementi elem n pt"],
   ["", 0, "wbc wbcs rbc rbcs leu leuk leuko leucocytes leukocytes leucocitos ery erys hem gb"],
 ];
 
 /** Assay-defined units, each comparable only with itself. */
-const ARBITRARY = "bau ru eu gpl mpl apl gplu mplu ntu feu ddu ngfeu ugfeu mgfeu ngddu ehrlichu".split(" ");
+const ARBITRARY = "bau ru eu gpl mpl apl gplu mplu ntu feu ddu ehrlichu".split(" ");
 
 /** Words for a multiple, by power of ten. */
 export const MULTIPLES: [number, string][] = [
@@ -62,8 +66,14 @@ export const MULTIPLES: [number, string][] = [
 
 /** Units that are whole in themselves, by key. A ratio has no unit, so its key is the empty one. */
 export const WHOLE_UNITS: [string, string][] = [
-  ["%", "% percent vol% %vol rel% %hb %ofhb %oftotalhb %oftotalhgb %totalhb %oftotal %ngsp %dcct %cv %normal"],
-  ["%", "%dnorm %dernorm %activity /100wbc /100wbcs /100leu /100leuk /100leuko /100leucocytes /100gb /100"],
+  [
+    "%",
+    "% percent vol% vol-% %total %vol rel% %hb %ofhb %oftotalhb %oftotalhgb %totalhb %oftotal %ngsp %dcct %cv %normal",
+  ],
+  [
+    "%",
+    "%dnorm %dernorm %activity /100wbc /100wbcs /100leu /100leuk /100leuko /100leukozyten %leuko /100leucocytes /100gb /100",
+  ],
   ["‰", "‰ promille o/oo 0/00 /1000rbc /1000ery"],
   ["", "ratio quotient"],
   ["index", "index indice indeks indexvalue idx"],
@@ -71,6 +81,7 @@ export const WHOLE_UNITS: [string, string][] = [
   ["titre", "titer titre titulo titolo miano"],
   ["mom", "mom"],
   ["°c", "°c"],
+  ["1e0 /field", "wpw wpoluwidzenia"],
   ["ppm", "ppm"],
   ["mpa.s", "mpas mpa*s"],
   ["kg/m2", "kg/m2"],

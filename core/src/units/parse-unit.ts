@@ -19,7 +19,7 @@ export function foldUnit(text: string): string {
     .replace(/^T ?\/ ?[lL]$/, "tera/l")
     .replace(/^MU\b/, "megaunit")
     .replace(/^([mµμunp])M$/, "$1mol/l")
-    .replace(/(^|\s)(?:(?:per|por|par|pro)\s|p\/)/i, "/");
+    .replace(/(^|\s)(?:(?:per|por|par|pro|x(?= campo))\s|p\/)/i, "/");
   return foldText(spelledOut)
     .replace(/μ/g, "u")
     .replace(/[×·]/g, "x")
@@ -29,14 +29,16 @@ export function foldUnit(text: string): string {
 
 /** Phrases that only restate a plainer unit. */
 const REWRITES: [RegExp, string][] = [
+  [/(?:calc|37°?c)$|(?<=\/dl)ery$|(?<=^ug)hb(?=\/)/, ""],
+  [/^log(?:10)?(?=copi|iu|ui)/, "log"],
+  [/^([gm]pl)-/, "$1"],
   [/^((?:[mun]|mc)?(?:g|gms?|gr))\/?%$/, "$1/dl"],
   [/^mm(?:\/|at|in|ala|na)?(?:the)?(?:endof)?(?:1(?:st|ere|re|a|°|o|e)?|first)(?=h|std|ora|uur)/, "mm/"],
   [/^mmnw$/, "mm/h"],
   [/\/24(?:h|hrs?|hours?|horas|heures|ore|std|uur|saat)$/, "/day"],
-  [/\/(mg|g|m?mol)(?:de|of)?(?:[ck]reat?(?:inin[ea]?)?|cr|hb|stool|stuhl|h2o)$/, "/$1"],
-  [/\/kgh2o$/, "/kg"],
-  [/^(ml\/(?:min|mn|dk))x?(?=173)|^(ml\/(?:min|mn|dk))\/?(?=173m2(?:kof|ko|sc|bsa)$)/, "$1$2/"],
-  [/(173m2)(?:kof|ko|sc|bsa)$/, "$1"],
+  [/\/([mk]?g|m?mol)(?:de|of)?(?:[ck]reat?(?:inin[ea]?)?|cr|hb|stool|stuhl|h2o)$/, "/$1"],
+  [/^(ml\/(?:min|mn|dk))x?(?=173)/, "$1/"],
+  [/\/(?:173m2)?(?:kof?|sc|bsa)$/, "/173m2"],
   [/^([num]g|mcg)(\/m?l)(feu|ddu)$|^([num]g|mcg)(feu|ddu)(\/m?l)$/, "$1$2$4$6/$3$5"],
 ];
 

@@ -2,7 +2,7 @@ import { panel } from "../panel";
 
 export const BLOOD_COUNT = panel("blood", [
   [
-    "Hemoglobin|Haemoglobin|Hb|HGB|Total hemoglobin|Hämoglobin|Hémoglobine|Hemoglobina|Emoglobina",
+    "Hemoglobin|Haemoglobin|Hb|HGB|Total hemoglobin|Haemoglobin concentration|Hämoglobin|Hémoglobine|Hemoglobina|Emoglobina",
     "g/dL g/L=718-7; mmol/L=59260-0",
     "The amount of hemoglobin, the protein in red blood cells that carries oxygen.",
   ],
@@ -17,7 +17,7 @@ export const BLOOD_COUNT = panel("blood", [
     "The number of red blood cells, which carry oxygen, in a volume of blood.",
   ],
   [
-    "White blood cells|WBC|Total WBC|White cell count|WCC|TLC|Total leukocyte count|Total leucocyte count|Leukocytes|Leucocytes|Leukozyten|Leuko|Globules blancs|Leucocitos|Leucocitos totales|Leucócitos totais|Glóbulos blancos|Glóbulos brancos|Leucociti|Globuli bianchi|Leukocyten|Leucocyten|Leukocyty|Krwinki białe|Lökosit",
+    "White blood cells|WBC|Total WBC|White cell count|Total white cell count|WCC|TLC|Total leukocyte count|Total leucocyte count|Leukocytes|Leucocytes|Leukozyten|Leuko|Globules blancs|Leucocitos|Leucocitos totales|Leucócitos totais|Glóbulos blancos|Glóbulos brancos|Leucociti|Globuli bianchi|Leukocyten|Leucocyten|Leukocyty|Krwinki białe|Lökosit",
     "10^9/L /µL=26464-8; mil/µL",
     "The number of white blood cells, the cells of the immune system, in a volume of blood.",
   ],
@@ -37,7 +37,7 @@ export const BLOOD_COUNT = panel("blood", [
     "The average amount of hemoglobin in one red blood cell.",
   ],
   [
-    "MCHC|Mean corpuscular hemoglobin concentration|Mean cell hemoglobin concentration|Mean corpuscular Hb conc|Mean cell Hb conc|CCMH|CHCM|CMHG|CHGM|Concentración de hemoglobina corpuscular media|Concentração de hemoglobina corpuscular média|Concentrazione emoglobinica media",
+    "MCHC|Mean corpuscular hemoglobin concentration|Mean cell hemoglobin concentration|Mean corpuscular Hb conc|Mean cell Hb conc|Mean corpusc. Hb conc.|CCMH|CHCM|CMHG|CHGM|Concentración de hemoglobina corpuscular media|Concentração de hemoglobina corpuscular média|Concentrazione emoglobinica media",
     "g/dL g/L=28540-3; mmol/L; %",
     "The average concentration of hemoglobin inside the red blood cells.",
   ],
@@ -70,7 +70,7 @@ export const BLOOD_COUNT = panel("blood", [
   ["P-LCC|PLCC|Platelet large cell count", "10^9/L"],
   ["Immature platelet fraction|IPF", "%"],
   [
-    "Neutrophils|Neut|Neu|Neutro|NE|ANC|Polymorphs|Neutrophile|Neutrophile Granulozyten|Polynucléaires neutrophiles|PNN|Neutrófilos|Neutrofili|Granulociti neutrofili|Neutrofielen|Neutrofiele granulocyten|Neutrofile|Neutrocyty|Nötrofil",
+    "Neutrophils|Neut|Neu|Neutro|NE|ANC|Polymorphs|Neutrophile|Neutrophile Granulozyten|Polynucléaires neutrophiles|Poly. neutrophiles|Neutrophile Gran.|PNN|Neutrófilos|Neutrofili|Granulociti neutrofili|Neutrofielen|Neutrofiele granulocyten|Neutrofile|Neutrocyty|Nötrofil",
     "10^9/L /µL=26499-4; %=26511-6; mil/µL",
     "Neutrophils, the commonest white blood cells, as a count or as a share of all white cells.",
   ],
@@ -85,12 +85,12 @@ export const BLOOD_COUNT = panel("blood", [
     "Monocytes, the largest white blood cells, as a count or as a share of all white cells.",
   ],
   [
-    "Eosinophils|Eos|EO|Eosino|AEC|Eosinophile|Eosinophile Granulozyten|Polynucléaires éosinophiles|Eosinófilos|Eosinofili|Granulociti eosinofili|Eosinofielen|Eosinofiele granulocyten|Eozynofile|Eozynocyty|Eozinofil",
+    "Eosinophils|Eos|EO|Eosino|AEC|Eosinophile|Eosinophile Granulozyten|Polynucléaires éosinophiles|Poly. éosinophiles|Eosinophile Gran.|Eosinófilos|Eosinofili|Granulociti eosinofili|Eosinofielen|Eosinofiele granulocyten|Eozynofile|Eozynocyty|Eozinofil",
     "10^9/L /µL=26449-9; %=26450-7; mil/µL",
     "Eosinophils, one kind of white blood cell, as a count or as a share of all white cells.",
   ],
   [
-    "Basophils|Baso|Basos|Bas|BA?|Basophile|Basophile Granulozyten|Polynucléaires basophiles|Basófilos|Basofili|Granulociti basofili|Basofielen|Basofiele granulocyten|Bazofile|Bazocyty|Bazofil",
+    "Basophils|Baso|Basos|Bas|BA?|Basophile|Basophile Granulozyten|Polynucléaires basophiles|Poly. basophiles|Basophile Gran.|Basófilos|Basofili|Granulociti basofili|Basofielen|Basofiele granulocyten|Bazofile|Bazocyty|Bazofil",
     "10^9/L /µL=26444-0; %=30180-4; mil/µL",
     "Basophils, the rarest white blood cells, as a count or as a share of all white cells.",
   ],
@@ -133,7 +133,7 @@ export const BLOOD_COUNT = panel("blood", [
   ["Neutrophil/lymphocyte ratio|NLR"],
   ["Mentzer index"],
   [
-    "ESR|Erythrocyte sedimentation rate|Sed rate|Sedimentation rate|BSG|BKS|Blutsenkung|Blutsenkungsgeschwindigkeit|VS|Vitesse de sédimentation|VSG|Velocidad de sedimentación globular|Eritrosedimentación|VHS?|Velocidade de hemossedimentação|VES|Velocità di eritrosedimentazione|BSE|Bezinking|OB?|Odczyn Biernackiego|Sedimantasyon",
+    "ESR|Erythrocyte sedimentation rate|Sed rate|Sedimentation rate|BSG|BKS|BSG 1. Std.|VS 1ère heure|VSG 1ª hora|Blutsenkung|Blutsenkungsgeschwindigkeit|VS|Vitesse de sédimentation|VSG|Velocidad de sedimentación globular|Eritrosedimentación|VHS?|Velocidade de hemossedimentação|VES|Velocità di eritrosedimentazione|BSE|Bezinking|OB?|Odczyn Biernackiego|Sedimantasyon",
     "mm/h=30341-2; mm",
     "How far red blood cells settle in a tube of blood in one hour.",
   ],

@@ -28,6 +28,7 @@ export const BLOOD_GASES = panel("blood", [
     "%",
     "The share of hemoglobin that is carrying oxygen.",
   ],
+  ["Base excess, extracellular|BEecf|Standard base excess|SBE", "mmol/L mEq/L"],
   ["Oxyhemoglobin|O2Hb|FO2Hb", "%"],
   ["Carboxyhemoglobin|COHb|FCOHb|Carboxihemoglobina", "%=20563-3"],
   ["Methemoglobin|MetHb|FMetHb|Methämoglobin|Metahemoglobina", "%=2614-6"],

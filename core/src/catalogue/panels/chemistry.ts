@@ -51,7 +51,7 @@ export const CHEMISTRY = panel("blood", [
     "Creatinine, a waste product of muscle that the kidneys filter from the blood.",
   ],
   [
-    "eGFR|GFR|Estimated GFR|GFR estimated|Glomerular filtration rate|Estimated glomerular filtration rate|eGFR CKD-EPI|GFR CKD-EPI|eGFR CKD-EPI 2021|eGFRcreat|eGFR creatinine|Glomeruläre Filtrationsrate|DFG|DFG estimé|DFG CKD-EPI|Débit de filtration glomérulaire|Filtrado glomerular|Filtrado glomerular estimado|Tasa de filtración glomerular|TFG|TFGe|Taxa de filtração glomerular|Filtrato glomerulare|VFG|eGFH|GFH",
+    "eGFR|GFR|Estimated GFR|GFR estimated|Glomerular filtration rate|Estimated glomerular filtration rate|eGFR CKD-EPI|GFR CKD-EPI|eGFR CKD-EPI 2021|eGFRcreat|eGFR creatinine|eGFR using creatinine (CKD-EPI)|Glomeruläre Filtrationsrate|DFG|DFG estimé|DFG CKD-EPI|DFG estimé CKD-EPI|Filtrado glomerular CKD-EPI|TFG CKD-EPI|Velocità di filtrazione glomerulare|Débit de filtration glomérulaire|Filtrado glomerular|Filtrado glomerular estimado|Tasa de filtración glomerular|TFG|TFGe|Taxa de filtração glomerular|Filtrato glomerulare|VFG|eGFH|GFH",
     "mL/min/1.73m² mL/min",
     "An estimate of how much blood the kidneys filter each minute, worked out from creatinine, age and sex.",
   ],
@@ -125,7 +125,7 @@ export const CHEMISTRY = panel("blood", [
     "All the calcium in the blood, both free and bound to protein.",
   ],
   [
-    "Corrected calcium|Adjusted calcium|Calcium korrigiert|Calcium corrigé|Calcio corregido|Cálcio corrigido|Calcio corretto|Calcium gecorrigeerd|Wapń skorygowany|Düzeltilmiş kalsiyum",
+    "Corrected calcium|Adjusted calcium|Adjusted calcium concentration|Calcium korrigiert|Calcium corrigé|Calcio corregido|Cálcio corrigido|Calcio corretto|Calcium gecorrigeerd|Wapń skorygowany|Düzeltilmiş kalsiyum",
     "mg/dL mg/L mmol/L",
     "Calcium, adjusted by a formula for the amount of albumin.",
   ],
@@ -153,7 +153,7 @@ export const CHEMISTRY = panel("blood", [
     "mOsm/kg=18182-6; mmol/kg",
   ],
   [
-    "Total protein|Protein|TP?|TPRO|T. Protein|Gesamteiweiß|Eiweiß gesamt|Gesamtprotein|Protéines totales|Protides totaux|Protidémie|Proteínas totales|Proteínas totais|Proteine totali|Protidemia|Totaal eiwit|Białko całkowite",
+    "Total protein|Protein|TP?|TPRO|T. Protein|Gesamteiweiß|Eiweiß gesamt|Ges. Eiweiß|Gesamtprotein|Protéines totales|Protides totaux|Protidémie|Proteínas totales|Proteínas totais|Proteine totali|Protidemia|Totaal eiwit|Białko całkowite",
     "g/dL g/L=2885-2",
     "All the protein in the liquid part of the blood, mainly albumin and globulins.",
   ],

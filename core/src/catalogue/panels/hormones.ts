@@ -2,7 +2,7 @@ import { panel } from "../panel";
 
 export const HORMONES = panel("blood", [
   [
-    "TSH|Thyrotropin|Thyroid stimulating hormone|TSH basal|TSH ultrasensitive|TSH 3rd generation|TSH us|hTSH|Thyreotropin|Thyréostimuline|TSH ultrasensible|Tirotropina|Hormona estimulante de tiroides|Hormônio tireoestimulante|TSH ultrassensível|Tireotropina|Tyreotropina|Tiroid stimülan hormon",
+    "TSH|Thyrotropin|Thyroid stimulating hormone|TSH basal|TSH w/reflex to FT4|TSH ultrasensitive|TSH 3rd generation|TSH us|hTSH|Thyreotropin|Thyréostimuline|TSH ultrasensible|Tirotropina|Hormona estimulante de tiroides|Hormônio tireoestimulante|TSH ultrassensível|Tireotropina|Tyreotropina|Tiroid stimülan hormon",
     "mIU/L µIU/mL=3016-3",
     "Thyroid-stimulating hormone, by which the pituitary gland tells the thyroid to make its hormones.",
   ],
@@ -98,7 +98,7 @@ export const HORMONES = panel("blood", [
     "All the testosterone, a sex hormone, both free and bound to protein.",
   ],
   [
-    "Free testosterone|Freies Testosteron|Testostérone libre|Testosterona libre|Testosterona livre|Testosterone libero|Vrij testosteron|Testosteron wolny|Serbest testosteron",
+    "Free testosterone|Freies Testosteron|Free testosterone (direct)|Testostérone libre|Testosterona libre|Testosterona livre|Testosterone libero|Vrij testosteron|Testosteron wolny|Serbest testosteron",
     "pg/mL ng/dL=2991-8; pmol/L nmol/L=14914-6; %",
     "The part of testosterone that is not bound to protein.",
   ],

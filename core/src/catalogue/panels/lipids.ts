@@ -2,17 +2,17 @@ import { panel } from "../panel";
 
 export const LIPIDS = panel("blood", [
   [
-    "Total cholesterol|Cholesterol|CHOL|TC?|T. Cholesterol|Cholesterin|Gesamtcholesterin|Cholesterin gesamt|Colesterol|Colesterol total|Colesterolo|Colesterolo totale|Cholesterol totaal|Cholesterol całkowity|Kolesterol|Total kolesterol",
+    "Total cholesterol|Cholesterol|CHOL|TC?|T. Cholesterol|Cholesterin|Gesamtcholesterin|Cholesterin gesamt|Cholesterin ges.|Colesterol|Colesterol total|Colesterolo|Colesterolo totale|Cholesterol totaal|Cholesterol całkowity|Kolesterol|Total kolesterol",
     "mg/dL g/L=2093-3; mmol/L=14647-2",
     "All the cholesterol in the blood. Cholesterol is a fat used to build cells and some hormones.",
   ],
   [
-    "HDL cholesterol|HDL|HDL-C|HDL Chol|HDL cholesterol direct|High density lipoprotein|HDL-Cholesterin|Colesterol HDL|c-HDL|Colesterolo HDL|HDL kolesterol",
+    "HDL cholesterol|HDL|HDL-C|HDL Chol|HDL cholesterol direct|High density lipoprotein|High density lipoprotein cholesterol|HDL-Cholesterin|Colesterol HDL|c-HDL|Colesterolo HDL|HDL kolesterol",
     "mg/dL g/L=2085-9; mmol/L=14646-4",
     "The cholesterol carried by high-density lipoproteins, which take it from the tissues to the liver.",
   ],
   [
-    "LDL cholesterol|LDL|LDL-C|LDL Chol|LDL Chol Calc (NIH)|Low density lipoprotein|LDL-Cholesterin|Colesterol LDL|c-LDL|Colesterolo LDL|LDL kolesterol",
+    "LDL cholesterol|LDL|LDL-C|LDL Chol|LDL Chol Calc (NIH)|Low density lipoprotein|Low density lipoprotein cholesterol|LDL-Cholesterin|Colesterol LDL|c-LDL|Colesterolo LDL|LDL kolesterol",
     "mg/dL g/L=2089-1; mmol/L=22748-8",
     "The cholesterol carried by low-density lipoproteins, which take it from the liver to the tissues.",
   ],
@@ -27,7 +27,7 @@ export const LIPIDS = panel("blood", [
     "The cholesterol carried by very-low-density lipoproteins, which mainly carry triglycerides.",
   ],
   [
-    "Non-HDL cholesterol|Non-HDL|Non-HDL-C|Non-HDL-Cholesterin|Nicht-HDL-Cholesterin|Colesterol no HDL|Colesterol não HDL|Colesterolo non HDL|Cholesterol nie-HDL|Non-HDL kolesterol",
+    "Non-HDL cholesterol|Non-HDL|Non-HDL-C|Non high density lipoprotein cholesterol|Non-HDL-Cholesterin|Nicht-HDL-Cholesterin|Colesterol no HDL|Colesterol não HDL|Colesterolo non HDL|Cholesterol nie-HDL|Non-HDL kolesterol",
     "mg/dL g/L=43396-1; mmol/L=70204-3",
     "Total cholesterol less HDL cholesterol.",
   ],

@@ -27,7 +27,7 @@ export const LIVER_AND_ENZYMES = panel("blood", [
     "µg/L U/L",
   ],
   [
-    "Total bilirubin|Bilirubin|TBIL|T. Bili|T. Bilirubin|BIL-T|Bilirubin gesamt|Gesamtbilirubin|Bilirubine|Bilirubine totale|Bilirrubina total|Bilirubina totale|Bilirubine totaal|Bilirubina całkowita",
+    "Total bilirubin|Bilirubin|TBIL|T. Bili|T. Bilirubin|BIL-T|Bilirubin gesamt|Bilirubin ges.|Gesamtbilirubin|Bilirubine|Bilirubine totale|Bilirrubina total|Bilirubina totale|Bilirubine totaal|Bilirubina całkowita",
     "mg/dL mg/L=1975-2; µmol/L=14631-6",
     "Bilirubin, a yellow substance formed when old red blood cells are broken down.",
   ],

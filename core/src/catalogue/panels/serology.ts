@@ -17,7 +17,7 @@ export const SEROLOGY = panel("blood", [
   ["Hepatitis B e antibody|Anti-HBe|HBeAb", "S/CO index"],
   ["HBV DNA|Hepatitis B viral load", "IU/mL"],
   [
-    "Hepatitis C antibody|Anti-HCV|HCV Ab|HCV antibody|HCV-AK|Anticorps anti-VHC|Anti-VHC|Anticuerpos anti-VHC",
+    "Hepatitis C antibody|Anti-HCV|Anti-HCV antibody|HCV Ab|HCV antibody|HCV-AK|Anticorps anti-VHC|Anti-VHC|Anticuerpos anti-VHC",
     "=16128-1; S/CO index",
     "Antibodies to the hepatitis C virus.",
   ],

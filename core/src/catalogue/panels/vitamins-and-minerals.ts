@@ -17,7 +17,7 @@ export const VITAMINS_AND_MINERALS = panel("blood", [
     "Transferrin, the protein that carries iron in the blood.",
   ],
   [
-    "Transferrin saturation|TSAT|Iron saturation|Transferrinsättigung|Coefficient de saturation de la transferrine|Saturation de la transferrine|CST|Saturación de transferrina|Índice de saturación de transferrina|Saturação da transferrina|Índice de saturação da transferrina|Saturazione della transferrina|Transferrinesaturatie|IJzerverzadiging|Wysycenie transferyny|Transferrin satürasyonu",
+    "Transferrin saturation|TSAT|Iron saturation|% Saturation?|Transferrinsättigung|Coefficient de saturation de la transferrine|Saturation de la transferrine|CST|Saturación de transferrina|Índice de saturación de transferrina|Saturação da transferrina|Índice de saturação da transferrina|Saturazione della transferrina|Transferrinesaturatie|IJzerverzadiging|Wysycenie transferyny|Transferrin satürasyonu",
     "%=2502-3",
     "The share of transferrin's capacity that is taken up by iron.",
   ],
@@ -36,7 +36,7 @@ export const VITAMINS_AND_MINERALS = panel("blood", [
     "mg/L nmol/L",
   ],
   [
-    "Vitamin D|25-OH vitamin D|Vitamin D, 25-OH|25-Hydroxyvitamin D|25-Hydroxy vitamin D|Vitamin D, 25-hydroxy|Vitamin D, total|Vitamin D, 25-OH, total|Vitamin D total, 25-hydroxy|25-OH vitamin D total|25(OH)D|Vit D|Calcidiol|Vitamine D|25-OH vitamine D|Vitamine D 25-OH|25-OH vitamine D (D2+D3)|Vitamina D|25-OH vitamina D|Vitamina D 25-OH|Vitamina D 25-hidroxi|25-Hidroxivitamina D|Witamina D|Witamina D 25-OH|Witamina 25(OH)D|D vitamini|25-Hidroksi vitamin D",
+    "Vitamin D|25-OH vitamin D|Vitamin D, 25-OH|25-Hydroxyvitamin D|25-Hydroxy vitamin D|Vitamin D, 25-hydroxy|Vitamin D, total|Vitamin D, 25-OH, total|Vitamin D total, 25-hydroxy|25-OH vitamin D total|25(OH)D|Vitamin D, 25-hydroxy (D2+D3)|Vit D|Calcidiol|Vitamine D|25-OH vitamine D|Vitamine D 25-OH|25-OH vitamine D (D2+D3)|Vitamina D|25-OH vitamina D|Vitamina D 25-OH|Vitamina D 25-hidroxi|25-Hidroxivitamina D|Witamina D|Witamina D 25-OH|Witamina 25(OH)D|D vitamini|25-Hidroksi vitamin D",
     "ng/mL=62292-8; nmol/L",
     "25-hydroxyvitamin D, the form in which vitamin D circulates in the blood.",
   ],
