@@ -1,0 +1,3 @@
+import { createSingleTab } from "@/lib/sync/turns";
+
+export const tabs = createSingleTab();
