@@ -38,7 +38,7 @@ for (const { name } of families) {
     if (!options.photos) continue;
     const rows = key.rows.filter((row) => row.page === 1);
     const photoKey: ReportKey = { ...key, id: `${key.id}-photo`, kind: "simulated-photo", pages: 1, rows };
-    await write(photoKey, "jpg", await photograph(pdf, { seed: seed * 1000 + pdf.length }));
+    await write(photoKey, "jpg", await photograph(pdf, { seed: key.id }));
   }
 }
 console.log(`Wrote ${families.length * count} reports to ${folder}`);

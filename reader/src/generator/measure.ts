@@ -27,12 +27,13 @@ export function parseMeasure(definition: string, wording: Wording) {
   const [standardUnit = "", span = "", ...texts] = definition.split(",").map((part) => part.trim());
   const { text: unit, factor } = wording.unit(standardUnit);
   const [, lowText, highText] = /(-?[\d.]+)-([\d.]+)/.exec(span) ?? /^(?:>([\d.]+)|<([\d.]+))/.exec(span) ?? [];
-  const decimals = Math.max(0, ((lowText ?? highText)?.split(".")[1]?.length ?? 0) - Math.log10(factor));
-  const round = (value: number) => Number(value.toFixed(decimals)) || 0;
+  const precision = ((lowText ?? highText)?.split(".")[1]?.length ?? 0) - Math.log10(factor);
+  const [decimals, step] = [Math.max(0, precision), 10 ** -precision];
+  const round = (value: number) => Number((Math.round(value / step) * step).toFixed(decimals)) || 0;
   const print = (value: number) => wording.number(round(value), decimals, factor > 1);
   const [low, high] = [lowText, highText].map((text) => (text ? round(Number(text) * factor) : undefined));
   const isNumeric = low !== undefined || high !== undefined;
-  const [floor, ceiling] = [low ?? 0.3 * (high ?? 0), high ?? 1.9 * (low ?? 0)];
+  const [floor, ceiling] = [low ?? 0.5 * (high ?? 0), high ?? 1.9 * (low ?? 0)];
   const bounds = span.startsWith("(") ? {} : { low, high };
 
   const printRange = (from?: number, to?: number) => {
@@ -67,8 +68,8 @@ export function parseMeasure(definition: string, wording: Wording) {
 
   /** The value at a position in the range. One position gives about the same quantity in any unit. */
   const at = (position: number) => {
-    const value = floor + position * (ceiling - floor);
-    return measurement(round(floor < 0 ? value : Math.max(value, 0.6 * floor)), position);
+    const value = round(Math.max(floor + position * (ceiling - floor), floor < 0 ? -Infinity : 0.6 * floor));
+    return measurement(value, (value - floor) / (ceiling - floor));
   };
 
   const sample = (random: Random) => {
@@ -78,5 +79,5 @@ export function parseMeasure(definition: string, wording: Wording) {
     return at(random.chance(0.22) ? outside : random.between(0.05, 0.95));
   };
 
-  return { ...bounds, step: 10 ** -decimals, printRange, at, sample };
+  return { ...bounds, step, printRange, at, sample };
 }

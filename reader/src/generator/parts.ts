@@ -28,7 +28,7 @@ interface ResultTable extends Partial<Omit<Table<Result>, "columns" | "below" | 
 export function resultTable(report: Report, specs: ColumnSpec[], options: ResultTable = {}) {
   const { sheet, random, fill, accent, sections, isoDate } = report;
   const { below = "", hasTitles = true, isHistory, ...table } = options;
-  const emphasis = random.pick([BOLD, { ...BOLD, colour: RED }]);
+  const emphasis = random.chance(0.5) || /courier|mono/.test(sheet.paper.typeface) ? BOLD : { ...BOLD, colour: RED };
   const columns = specs.map(([title, width, template, extra]) => ({
     title: fill(title),
     width,
@@ -93,6 +93,11 @@ export function resultBlocks(report: Report, lines: Piece[][], { heading, gap = 
 }
 
 export const allResults = ({ sections }: Report) => sections.flatMap(({ rows }) => rows);
+
+/** Adds a specimen to names, as in "Serum sodium". The bare name stays a right answer. */
+export function renameResults(report: Report, rename: (result: Result) => string) {
+  for (const result of allResults(report)) Object.assign(result, { name: rename(result), bareName: result.name });
+}
 
 export const chunks = <Item>(items: Item[], size: number) =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, index) => items.slice(index * size, (index + 1) * size));

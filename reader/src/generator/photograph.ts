@@ -1,8 +1,10 @@
 import sharp from "sharp";
+import { withDocument } from "../pages/pdf/document";
+import { render, withPage } from "../pages/pdf/page";
 import { seededRandom, type Random } from "./random";
-import { renderPage } from "./render";
 
 const LONG_SIDE = 2200;
+const RGBA = 4;
 const DESKS = [
   [120, 88, 60],
   [58, 60, 66],
@@ -36,9 +38,13 @@ function lighting(random: Random) {
 }
 
 /** A page (counted from 1) as a phone would catch it on a desk: perspective, curl, shadow, blur and noise. */
-export async function photograph(pdf: Uint8Array, { seed, page = 1 }: { seed: number; page?: number }) {
+export async function photograph(pdf: Uint8Array, { seed, page = 1 }: { seed: number | string; page?: number }) {
   const random = seededRandom(seed);
-  const { data, width, height, channels } = await renderPage(pdf, page, LONG_SIDE);
+  const rendered = await withDocument(pdf, (document) =>
+    withPage(document, page - 1, async (opened) => render(opened, LONG_SIDE, 0)),
+  );
+  if (!rendered) throw new RangeError(`The PDF has no page ${page}`);
+  const { data, width, height } = rendered;
   const [look, light, desk] = [camera(random), lighting(random), random.pick(DESKS)];
   const tint = [1, random.between(0.96, 1), random.between(0.88, 1)];
   const photo = new Uint8ClampedArray(width * height * 3);
@@ -49,8 +55,8 @@ export async function photograph(pdf: Uint8Array, { seed, page = 1 }: { seed: nu
     const isPaper = u >= 0 && v >= 0 && u < width - 1 && v < height - 1;
     const [brightness, noise] = [light(x, y), random.between(-9, 9)];
     for (let channel = 0; channel < 3; channel++) {
-      const at = (Math.floor(v) * width + Math.floor(u)) * channels + channel;
-      const colour = isPaper ? blend(data, at, channels, width * channels, u % 1, v % 1) : desk[channel]!;
+      const at = (Math.floor(v) * width + Math.floor(u)) * RGBA + channel;
+      const colour = isPaper ? blend(data, at, width * RGBA, u % 1, v % 1) : desk[channel]!;
       photo[index * 3 + channel] = (24 + 0.9 * colour) * brightness * tint[channel]! + noise;
     }
   }
@@ -58,8 +64,8 @@ export async function photograph(pdf: Uint8Array, { seed, page = 1 }: { seed: nu
   return new Uint8Array(await picture.jpeg({ quality: 72 }).toBuffer());
 }
 
-function blend(data: Uint8Array, at: number, pixel: number, row: number, right: number, down: number) {
-  const upper = data[at]! * (1 - right) + data[at + pixel]! * right;
-  const lower = data[at + row]! * (1 - right) + data[at + row + pixel]! * right;
+function blend(data: Uint8Array, at: number, row: number, right: number, down: number) {
+  const upper = data[at]! * (1 - right) + data[at + RGBA]! * right;
+  const lower = data[at + row]! * (1 - right) + data[at + row + RGBA]! * right;
   return upper * (1 - down) + lower * down;
 }

@@ -8,6 +8,9 @@ import type { Wording } from "./wording";
 /** Everything that a family may print about one test. Templates name these fields. */
 export interface Result extends Measurement {
   name: string;
+  /** The name before a family added to it. */
+  bareName?: string;
+  panel: string;
   short: string;
   code: string;
   method: string;
@@ -37,6 +40,16 @@ export interface Circumstances {
 
 export const NUMERIC_PANELS = ["Blood Differential", "Chemistry", "Liver", "Lipids", "Vitamins", "Hormones", "Special"];
 const USUAL_PANELS = [...NUMERIC_PANELS, "Blood Differential Counts", "Clotting", "Urine"];
+const METHODS: Record<string, string> = {
+  Blood: "Counting",
+  Differential: "Counting",
+  Counts: "Counting",
+  Hormones: "Immunoassay",
+  Vitamins: "Immunoassay",
+  Serology: "Immunoassay",
+  Special: "Immunoassay",
+  Urine: "Dipstick",
+};
 
 /** Orders panels at random, and most of each one's tests. Panels come round again only to reach a `rowCount`. */
 export function orderResults(rowCount: number | undefined, circumstances: Circumstances): Section<Result>[] {
@@ -67,14 +80,13 @@ function runTest(test: Test, circumstances: Circumstances): Result {
   const { position } = current;
   const converted = position === undefined ? undefined : measureOf(test, wording.say("system") !== "si").at(position);
   const ratio = Number(converted?.answer?.value) / Number(current.answer?.value);
-  const isCounted = /Blood|Differential|Counts/.test(test.panel);
-  const isImmunoassay = /Hormones|Vitamins|Serology|Special/.test(test.panel);
   const result: Result = {
     ...current,
     name: family.naming === "short" ? test.short : inCase(wording.oneOf(test[wording.say("names")] || test.en), family),
+    panel: test.panel,
     short: test.short,
     code: random.digits(5),
-    method: wording.say(isCounted ? "Counting" : isImmunoassay ? "Immunoassay" : "Photometry"),
+    method: wording.say(METHODS[test.panel] ?? "Photometry"),
     note: test.panel === "Urine" ? undefined : wording.lookUp(`Note${test.short}`),
     earlier: earlierDates.map((isoDate) =>
       random.chance(0.8) ? { ...measure.sample(random), isoDate, date: wording.date(isoDate) } : undefined,
@@ -83,8 +95,8 @@ function runTest(test: Test, circumstances: Circumstances): Result {
     count: countTest && measureOf(countTest).at(position ?? 0),
   };
   if (family.hasPending && random.chance(0.06)) {
-    const { name, short, code, method, unit, range } = result;
-    return { name, short, code, method, unit, range, value: wording.say("Pending"), ifNormal: "", earlier: [] };
+    const { name, panel, short, code, method, unit, range } = result;
+    return { name, panel, short, code, method, unit, range, value: wording.say("Pending"), ifNormal: "", earlier: [] };
   }
   const tiers = family.hasTiers ? tiersOf(test, measure, circumstances) : [];
   if (tiers.length === 0 || !result.answer) return result;

@@ -24,8 +24,8 @@ export interface Paper {
 }
 
 export const { A4, Letter: LETTER } = PageSizes;
-export const [BLACK, GREY, RULE, TINT, WHITE, RED] = [0x111111, 0x5c6166, 0xb9bec4, 0xeef1f4, 0xffffff, 0xb3261e];
-export const SMALL: Style = { scale: 0.82, colour: GREY };
+export const [BLACK, GREY, RULE, TINT, WHITE, RED] = [0x111111, 0x484d52, 0xb9bec4, 0xeef1f4, 0xffffff, 0xb3261e];
+export const SMALL = { scale: 0.82, colour: GREY };
 export const BOLD: Style = { bold: true };
 
 const ink = (hex: number) => rgb((hex >> 16) / 255, ((hex >> 8) & 255) / 255, (hex & 255) / 255);

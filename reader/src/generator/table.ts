@@ -117,7 +117,11 @@ export function drawTable<Row>(sheet: Sheet, sections: Section<Row>[], table: Ta
       for (const column of placed) column.draw?.(row, column.x + PADDING, column.width - 2 * PADDING);
       cells.draw();
       sheet.record(table.answers?.(row) ?? []);
-      if (note) sheet.paragraph(note, SMALL, belowIndent);
+      if (note) {
+        if (look === "grid") sheet.band(noteLines * SMALL.scale + 0.2, { border: RULE });
+        sheet.paragraph(note, SMALL, belowIndent);
+        sheet.down(0.2);
+      }
       if (look === "ruled" || look === "banded") sheet.rule(RULE, 0.3);
     }
   }

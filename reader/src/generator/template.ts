@@ -32,11 +32,12 @@ export function answersFor(result: Result, templates: string[], historyDate?: st
     if (!measurement?.answer) return [];
     const { isoDate, name = result.name } = measurement;
     const isPrinted = (field: string) => fields.has(isoDate ? field : path + field);
+    const otherName = isPrinted("short") ? result.short : result.bareName;
     const date = isoDate ?? historyDate;
     return {
       name,
       ...measurement.answer,
-      ...(isPrinted("short") && { nameAlso: [result.short] }),
+      ...(otherName && { nameAlso: [otherName] }),
       ...(!isPrinted("unit") && { unit: null }),
       ...(!isPrinted("range") && !isPrinted("low") && { refLow: null, refHigh: null }),
       ...(date && { date }),

@@ -1,5 +1,5 @@
 import type { Family } from "../family";
-import { CENTRE, dateColumns, resultBlocks, resultTable, RIGHT } from "../parts";
+import { CENTRE, dateColumns, renameResults, resultBlocks, resultTable, RIGHT } from "../parts";
 import { NUMERIC_PANELS } from "../results";
 import { BOLD, SMALL } from "../sheet";
 import { letterhead, PERSON } from "../stationery";
@@ -33,10 +33,11 @@ export const COMMONWEALTH: Family[] = [
         title: "Patient Record: Test Results",
         details: [...PERSON, "NHS Number: 999 041 7720"],
       });
-      for (const row of report.sections.flatMap(({ rows }) => rows)) {
-        const isSerum = row.method !== report.wording.say("Counting") && /^[A-Z][a-z]+( |$)/.test(row.name);
-        if (isSerum) row.name = `Serum ${row.name.toLowerCase()}${random.pick(["", " level"])}`;
-      }
+      renameResults(report, ({ name, panel }) =>
+        /Blood|Counts/.test(panel) || !/^[A-Z][a-z]+( |$)/.test(name)
+          ? name
+          : `Serum ${name[0]!.toLowerCase()}${name.slice(1)}${random.pick(["", " level"])}`,
+      );
       const line = random.pick([
         "{name} {value} {unit}« [{range}]»«; {flag}»",
         "{name}: {value} {unit}« ({range})»« - {flag}»",

@@ -1,5 +1,18 @@
 import type { Family } from "../family";
-import { allResults, CENTRE, FAINT, gaugeColumn, NAME, RANGE, resultTable, RIGHT, UNIT, VALUE } from "../parts";
+import {
+  allResults,
+  CENTRE,
+  FAINT,
+  gaugeColumn,
+  NAME,
+  RANGE,
+  renameResults,
+  resultTable,
+  RIGHT,
+  UNIT,
+  VALUE,
+  type ColumnSpec,
+} from "../parts";
 import { NUMERIC_PANELS } from "../results";
 import { BOLD, SMALL } from "../sheet";
 import { letterhead } from "../stationery";
@@ -15,13 +28,13 @@ export const EUROPE: Family[] = [
     draw(report) {
       const { random } = report;
       letterhead(report);
-      const flag = ["", 5, "{flag}"] as const;
-      const value = ["{Result}", 12, "{value}", RIGHT] as const;
+      const flag: ColumnSpec = ["", 5, "{flag}"];
+      const value: ColumnSpec = ["{Result}", 12, "{value}", RIGHT];
       resultTable(
         report,
         [
           ["{Test}", 30, "{name}"],
-          ...random.shuffle([flag, value]).map((column): typeof NAME => [...column]),
+          ...random.shuffle([flag, value]),
           UNIT,
           ["{Range}", 18, "{range}"],
           random.pick([gaugeColumn(report), ["{Method}", 16, "{method}", FAINT]]),
@@ -100,8 +113,7 @@ export const EUROPE: Family[] = [
       const { random } = report;
       letterhead(report);
       const prefix = random.pick(["", "Srm-"]);
-      for (const row of allResults(report))
-        if (row.method === report.wording.say("Photometry") && row.unit) row.name = prefix + row.name;
+      renameResults(report, ({ name, panel }) => (/Chemistry|Liver|Lipids/.test(panel) ? prefix + name : name));
       resultTable(report, [
         NAME,
         ["{Result}", 14, random.pick(["{flag} {value}", "{value} {flag}", "{flag}{value}"]), RIGHT],
@@ -118,8 +130,8 @@ export const EUROPE: Family[] = [
     hasTiers: true,
     draw(report) {
       letterhead(report);
-      const prefixes = { [report.wording.say("Counting")]: "Sg-", [report.wording.say("Immunoassay")]: "S-" };
-      for (const row of allResults(report)) row.name = (prefixes[row.method] ?? "") + row.name;
+      const specimenOf = (panel: string) => (panel === "Urine" ? "U" : /Blood|Diff|Counts/.test(panel) ? "Sg" : "P");
+      renameResults(report, ({ name, panel }) => `${specimenOf(panel)}-${name}`);
       resultTable(report, [
         NAME,
         ["{Result}", 13, "{value}", RIGHT],

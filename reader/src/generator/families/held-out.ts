@@ -1,6 +1,17 @@
 // These families measure the reader on layouts that it has not seen. Do not tune it to them.
 import type { Family } from "../family";
-import { CENTRE, chunks, dateColumns, FAINT, gaugeColumn, NAME, resultBlocks, resultTable, RIGHT } from "../parts";
+import {
+  allResults,
+  CENTRE,
+  chunks,
+  dateColumns,
+  FAINT,
+  gaugeColumn,
+  resultBlocks,
+  resultTable,
+  RIGHT,
+  type ColumnSpec,
+} from "../parts";
 import { NUMERIC_PANELS } from "../results";
 import { BOLD, GREY, SMALL } from "../sheet";
 import { letterhead, PERSON } from "../stationery";
@@ -162,7 +173,7 @@ export const HELD_OUT_FAMILIES: Family[] = [
     panels: ["Chemistry", "Lipids", "Liver", "Vitamins"],
     draw(report) {
       letterhead(report);
-      const inUnits = (path: string): (typeof NAME)[] => [
+      const inUnits = (path: string): ColumnSpec[] => [
         ["{Result}", 10, `{${path}value}`, RIGHT],
         ["{Unit}", 10, `{${path}unit}`],
         ["{Range}", 15, `{${path}range}`],
@@ -179,7 +190,7 @@ export const HELD_OUT_FAMILIES: Family[] = [
     wording: { Flags: "H,L", Between: "#-#", Below: "<#", Above: ">#" },
     draw(report) {
       letterhead(report);
-      const half = (path: string): (typeof NAME)[] => [
+      const half = (path: string): ColumnSpec[] => [
         ["{Test}", 20, `{${path}name}`],
         ["{Result}", 16, `{${path}value} {${path}unit} {${path}flag}`],
         ["{Range}", 13, `{${path}range}`],
@@ -196,7 +207,7 @@ export const HELD_OUT_FAMILIES: Family[] = [
     panels: ["Blood Differential Counts"],
     naming: "short",
     draw(report) {
-      const { sheet, sections } = report;
+      const { sheet } = report;
       letterhead(report);
       const [top, right, x] = [sheet.y, sheet.right, sheet.at(0.74)];
       for (const [index, label] of ["WBC", "RBC", "PLT"].entries()) {
@@ -209,7 +220,7 @@ export const HELD_OUT_FAMILIES: Family[] = [
         ["0", "100", "200", "300 fL"].forEach((tick, place) => sheet.text(tick, x + 33 * place, SMALL));
         sheet.y += 24;
       }
-      sections.flatMap(({ rows }) => rows).forEach((row, index) => (row.code = String(index + 1)));
+      allResults(report).forEach((row, index) => (row.code = String(index + 1)));
       Object.assign(sheet, { y: top, right: x - 14 });
       resultTable(
         report,

@@ -1,5 +1,5 @@
 import type { Family } from "../family";
-import { CENTRE, resultBlocks, resultTable, RIGHT } from "../parts";
+import { CENTRE, resultBlocks, resultTable, RIGHT, type ColumnSpec } from "../parts";
 import { NUMERIC_PANELS } from "../results";
 import { BOLD, SMALL } from "../sheet";
 import { letterhead } from "../stationery";
@@ -13,8 +13,7 @@ export const LATIN_AMERICA: Family[] = [
     naming: "capitals",
     draw(report) {
       letterhead(report);
-      const cell = (title: string, template: string) =>
-        [title, 14, template, CENTRE] as [string, number, string, typeof CENTRE];
+      const cell = (title: string, template: string): ColumnSpec => [title, 14, template, CENTRE];
       const [value, unit] = [cell("Resultado", "{value} {flag}"), cell("Unidades", "{unit}")];
       const [low, high] = [cell("Límite inferior", "{low}"), cell("Límite superior", "{high}")];
       const columns = report.random.pick([

@@ -1,5 +1,18 @@
 import type { Family } from "../family";
-import { allResults, CENTRE, chunks, FLAG, NAME, RANGE, resultTable, RIGHT, UNIT, VALUE, WRAPS } from "../parts";
+import {
+  allResults,
+  CENTRE,
+  chunks,
+  FLAG,
+  NAME,
+  RANGE,
+  resultTable,
+  RIGHT,
+  UNIT,
+  VALUE,
+  WRAPS,
+  type ColumnSpec,
+} from "../parts";
 import { NUMERIC_PANELS } from "../results";
 import { letterhead, watermark } from "../stationery";
 
@@ -40,7 +53,7 @@ export const SHAPES: Family[] = [
     draw(report) {
       const { random } = report;
       letterhead(report);
-      const code: (typeof NAME)[] = random.chance(0.4) ? [["{Code}", 9, "{code}"]] : [];
+      const code: ColumnSpec[] = random.chance(0.4) ? [["{Code}", 9, "{code}"]] : [];
       resultTable(report, [...code, NAME, ...random.shuffle([VALUE, FLAG, UNIT, RANGE])], { below: "{note}" });
     },
   },
@@ -71,7 +84,7 @@ export const SHAPES: Family[] = [
           ["{Test}", 24, "{name}"],
           ["{Result}", 22, "{value} {flag}"],
           ["{Unit}", 18, "{unit}"],
-          ["{Range}", 16, "«{range} {unit}»", WRAPS],
+          ["{Range}", 16, "{range} {unit}", WRAPS],
           ["{Method}", 22, "{method}", WRAPS],
         ],
         { look: report.random.pick(["grid", "ruled", "zebra"]), anchor: report.random.pick(["top", "middle"]) },

@@ -159,7 +159,7 @@ export const UNITED_STATES: Family[] = [
         [
           ["Component", 36, "{name}"],
           ["Your Value", 24, "{value} {unit}"],
-          ["Standard Range", 30, "«{range} {unit}»"],
+          ["Standard Range", 30, "{range} {unit}"],
           ["Flag", 8, "{flag}"],
         ],
         { look: "ruled", header: "each section", below: "{note}" },
