@@ -13,18 +13,25 @@ const nameWords = (name: string) =>
     .split(/[^\p{L}\p{M}]+/u)
     .filter((word) => word !== "" && !NOT_NAMES.has(word));
 
-/** Equal but for an initial, a short form (Alex, Alexander) or one misread letter in a long name. */
+/** Equal but for a short form (Alex, Alexander) or one misread letter in a long name. Daniel is not Daniela. */
 function isSameWord(a: string, b: string) {
   const [short, long] = a.length < b.length ? [a, b] : [b, a];
-  return long.startsWith(short) || (short.length >= 6 && distance(a, b) <= 1);
+  if (short.length > 1 && long.startsWith(short)) return long.length - short.length !== 1;
+  return short.length >= 6 && distance(a, b) <= 1 && a.at(-1) === b.at(-1);
 }
+
+const isInitialOf = (initial: string, word: string) => initial.length === 1 && word.startsWith(initial);
 
 /** Relatives share a surname, so one word in common is not enough: the shorter name must lie within the longer. */
 function namesAgree(patient: string[], own: string[]) {
   const [shorter, longer] = patient.length < own.length ? [patient, own] : [own, patient];
-  const found = shorter.map((word) => longer.find((other) => isSameWord(word, other)));
-  const hasWholeWord = shorter.some((word, index) => word.length > 1 && (found[index]?.length ?? 0) > 1);
-  return (found.every(Boolean) && hasWholeWord) || patient.join("") === own.join("");
+  const missing = shorter.filter((word) => !longer.some((other) => isSameWord(word, other)));
+  const spare = longer.filter((other) => !shorter.some((word) => isSameWord(word, other)));
+  // An initial counts only in its name's place: "John A. Smith" is not Anna.
+  const areInitials = missing.every(
+    (word, at) => isInitialOf(word, spare[at] ?? "") || isInitialOf(spare[at] ?? "", word),
+  );
+  return (missing.length < shorter.length && areInitials) || patient.join("") === own.join("");
 }
 
 /** Null when the report's patient may well be this profile. Otherwise, the other profile that fits, if any. */

@@ -3,7 +3,7 @@ import { useDraft } from "./use-draft";
 
 /** A stored draft that is changed by functions of its latest value, so that quick changes never undo each other. */
 export function useDraftValue<Value>(key: string, empty: Value) {
-  const { draft, isLoading, saveDraft, clearDraft } = useDraft<Value>(key);
+  const { draft, saveDraft, clearDraft } = useDraft<Value>(key);
   const value = draft ?? empty;
   const latest = useRef({ value, saveDraft });
   useLayoutEffect(() => {
@@ -16,5 +16,5 @@ export function useDraftValue<Value>(key: string, empty: Value) {
     return latest.current.value;
   }, []);
 
-  return { value, isLoading, update, clear: clearDraft };
+  return { value, update, clear: clearDraft };
 }

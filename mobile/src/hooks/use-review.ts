@@ -27,7 +27,7 @@ function reviewerFor(biomarkers: Biomarker[], results: Result[]) {
 function useRows(profileId: string, source: ReviewSource, draftKey: string) {
   const biomarkers = useRecords("biomarkers", profileId);
   const results = useRecords("results", profileId);
-  const { value: draft, isLoading, update, clear } = useDraftValue(draftKey, EMPTY_DRAFT);
+  const { value: draft, update, clear } = useDraftValue(draftKey, EMPTY_DRAFT);
   const rowsOf = useCallback(
     (draft: ReviewDraft) => reviewerFor(biomarkers.records, results.records)(source, draft),
     [biomarkers.records, results.records, source],
@@ -41,7 +41,7 @@ function useRows(profileId: string, source: ReviewSource, draftKey: string) {
     rowsOf,
     biomarkers: biomarkers.records,
     results: results.records,
-    isLoading: isLoading || biomarkers.isLoading || results.isLoading,
+    isLoading: biomarkers.isLoading || results.isLoading,
   };
 }
 

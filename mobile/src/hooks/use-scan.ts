@@ -29,7 +29,7 @@ const dropPage = ({ photoUri, picture }: ScanPage) => [photoUri, picture.uri].fo
 
 /** The pages photographed so far for one profile. They are a draft, since Android may end the app for the camera. */
 export function useScan(profileId: string) {
-  const { value, isLoading, update, clear } = useDraftValue(`scan-${profileId}`, NO_SCAN);
+  const { value, update, clear } = useDraftValue(`scan-${profileId}`, NO_SCAN);
   const { pages } = value;
   const [isDenied, setDenied] = useState(false);
   const { run, busy, error } = useAction((work: () => Promise<unknown>) => work());
@@ -73,9 +73,7 @@ export function useScan(profileId: string) {
     const recovered = await recoverPhotos();
     if (recovered.length > 0) await addPhotos(recovered);
   });
-  useEffect(() => {
-    if (!isLoading) void restore();
-  }, [isLoading]);
+  useEffect(() => void restore(), []);
 
   function discard() {
     void clear();
@@ -84,7 +82,6 @@ export function useScan(profileId: string) {
 
   return {
     pages,
-    isLoading,
     busy,
     error,
     isDenied,

@@ -119,12 +119,10 @@ export function ScanScreen() {
               style={{ flex: 1 }}
             />
           ) : (
-            !scan.isLoading && (
-              <EmptyState
-                icon="camera-outline"
-                message="Lay the page flat in good light, and fill the picture with it."
-              />
-            )
+            <EmptyState
+              icon="camera-outline"
+              message="Lay the page flat in good light, and fill the picture with it."
+            />
           )}
           {busy && (
             <View className="absolute inset-0 items-center justify-center bg-page/50">

@@ -12,7 +12,7 @@ interface WithDocumentProps {
 
 export function WithDocument({ id, title, children }: WithDocumentProps) {
   const { document, isLoading, error, refresh } = useDocument(id);
-  if (document) return children(document);
+  if (document && !isLoading) return children(document);
   return (
     <Screen title={title}>
       {isLoading ? (
