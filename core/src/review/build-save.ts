@@ -21,12 +21,16 @@ export function buildSave(
     return freshIds.get(seriesKey);
   }
 
+  // A corrected match is remembered as an alias at once. Last in line, it cannot refile a row that showed another.
+  const isCorrected = (row: ReviewRow) => Number(row.typed.biomarkerId !== null && row.read !== null);
+
   return {
     profileId,
     documentId: document?.id ?? null,
     eventDate,
     rows: rows
       .filter((row) => row.include)
+      .sort((a, b) => isCorrected(a) - isCorrected(b))
       .map(({ id, read, typed, test, measurement, takenOn, biomarker, seriesKey }) => {
         const saved = { ...measurement, name: test.name, takenOn };
         return {

@@ -3,6 +3,7 @@ import type { Doubt, ReadRow } from "../reading";
 import type { Measurement, Result } from "../records";
 import type { DecimalMark } from "../typed-numbers";
 import { sameUnit } from "../units";
+import type { ParsedRow } from "./parse-rows";
 import { toTypedMeasurement, toTypedRow, type TypedRow } from "./typed-row";
 
 /** Something that the user must confirm or correct before the row is saved. */
@@ -33,6 +34,12 @@ export function readingConcerns(read: ReadRow, typed: TypedRow, decimalMark: Dec
     key: `doubt ${doubt.field} ${doubt.reason}`,
     settled: TYPED_FIELDS[doubt.field].some((field) => typed[field] !== asRead[field]),
   }));
+}
+
+export function guessConcern({ isGuess, biomarker }: ParsedRow): OpenConcern[] {
+  if (!isGuess || !biomarker) return [];
+  const reason = `This name fits more than one biomarker. Unless a unit says otherwise, it joins ${biomarker.name}.`;
+  return [{ field: "unit", reason, key: `guess ${biomarker.id}` }];
 }
 
 const comparableText = (text: string | null) => text && foldText(text).replace(/\s/g, "").replaceAll(",", ".");

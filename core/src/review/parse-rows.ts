@@ -1,4 +1,5 @@
 import { findTest } from "../catalogue";
+import { newBiomarker, twinOf } from "../commands/biomarkers";
 import { createMatcher, describeBiomarker, type PrintedTest } from "../names";
 import { findBiomarker, type Biomarker, type ExtractedRow, type Measurement } from "../records";
 import type { DecimalMark } from "../typed-numbers";
@@ -15,6 +16,8 @@ export interface ParsedRow {
   faults: RowFaults;
   /** Undefined when saving makes a new one. */
   biomarker: Biomarker | undefined;
+  /** The name fits more than one biomarker, as `Neutrophils` does without a unit. */
+  isGuess: boolean;
   /** Equal for rows that will share a biomarker. */
   seriesKey: string;
 }
@@ -41,9 +44,12 @@ export function createRowParser(biomarkers: Biomarker[], decimalMark: DecimalMar
     }
     const test = { name: typed.name.trim(), unit: measurement.unit || null, specimen: read?.specimen ?? "blood" };
     const chosen = typed.biomarkerId ? findBiomarker(biomarkers, typed.biomarkerId) : undefined;
-    const biomarker = chosen ?? (typed.asNew ? undefined : match(test));
+    const matched = chosen ?? (typed.asNew ? undefined : match(test));
+    // No second biomarker of one name and kind can be made, so Save would file the row under the first.
+    const biomarker = matched ?? twinOf(newBiomarker("", biomarkers[0]?.profileId ?? "", test, ""), biomarkers);
+    const isGuess = Boolean(biomarker && !matched && !typed.asNew);
     const seriesKey = biomarker?.id ?? newSeriesKey(test, typed.asNew);
-    return { read, typed, test, measurement, faults, biomarker, seriesKey };
+    return { read, typed, test, measurement, faults, biomarker, isGuess, seriesKey };
   }
 
   return (id: string, read: ExtractedRow | null, edit: RowEdit | undefined): ParsedRow => {

@@ -16,6 +16,7 @@ import {
   MAIN_DATE,
   needsCheck,
   redateRows,
+  storeRow,
 } from ".";
 
 const PROFILE = crypto.randomUUID();
@@ -198,6 +199,36 @@ describe("against the history", () => {
     const { biomarkers, results } = saved(source, draft, history);
     expect(biomarkers.map(({ name }) => name).sort()).toEqual(["Glucose", "TSH", "Thyrotropin"]);
     expect(results.find(({ value }) => value === 6).biomarkerId).toBe(chosen.id);
+  });
+});
+
+describe("matches", () => {
+  const neutrophils = (value, unit) => ({ rawName: "Neutrophils", value, unit });
+  const history = saved(
+    report([glucose(5.8), neutrophils(58, "%"), neutrophils(3.9, "10^9/L")], { reportDate: "2020-01-01" }),
+  );
+  const glucoseId = history.biomarkers.find(({ name }) => name === "Glucose").id;
+  const filedUnder = (records, value) => records.results.find((result) => result.value === value).biomarkerId;
+
+  it("shows where a name that fits two biomarkers will go, and asks", () => {
+    const source = report([neutrophils(4.1, null)]);
+    const [row] = review(source, EMPTY_DRAFT, history);
+    expect(needsCheck(row)).toBe(true);
+    expect(filedUnder(saved(source, EMPTY_DRAFT, history), 4.1)).toBe(row.biomarker.id);
+  });
+
+  it("carries a changed match to the test's other dates, and files every row as it was shown", () => {
+    const sugar = (value, more) => ({ rawName: "Sugar level", value, ...more });
+    const source = report([sugar(6), sugar(7, { testDate: "2025-01-02" }), sugar(8)]);
+    const rows = review(source, EMPTY_DRAFT, history);
+    const draft = storeRow(EMPTY_DRAFT, rows, rows[0], { ...rows[0].typed, biomarkerId: glucoseId });
+    const after = saved(source, draft, history);
+    expect(review(source, draft, history).map(({ biomarker }) => biomarker?.id)).toEqual([
+      glucoseId,
+      glucoseId,
+      undefined,
+    ]);
+    expect([6, 7, 8].map((value) => filedUnder(after, value) === glucoseId)).toEqual([true, true, false]);
   });
 });
 

@@ -3,10 +3,19 @@ import { resultIdForRow } from "../ids";
 import type { Records, Result } from "../records";
 import { descending, groupBy } from "../sorting";
 import type { DecimalMark } from "../typed-numbers";
-import { jumpConcern, nearestResult, readingConcerns, sameDayConcern, sameReading, type Concern } from "./concerns";
+import {
+  guessConcern,
+  jumpConcern,
+  nearestResult,
+  readingConcerns,
+  sameDayConcern,
+  sameReading,
+  type Concern,
+} from "./concerns";
 import { dateFor, dateKey, sharesDateDoubt, type ReviewSource } from "./dates";
-import { editRow, editRows, type ReviewDraft } from "./draft";
+import { addRow, editRow, editRows, type ReviewDraft } from "./draft";
 import { createRowParser, type ParsedRow } from "./parse-rows";
+import type { TypedRow } from "./typed-row";
 
 export interface ReviewRow extends ParsedRow {
   id: string;
@@ -67,6 +76,7 @@ export function createReviewer(history: Pick<Records, "biomarkers" | "results">,
         duplicate || parsed.faults.value
           ? []
           : [
+              ...guessConcern(parsed),
               ...jumpConcern(measurement, nearest, decimalMark),
               ...sameDayConcern(measurement, saved, "already saved", decimalMark),
               ...sameDayConcern(measurement, rivals, "also listed here", decimalMark),
@@ -88,6 +98,19 @@ export function createReviewer(history: Pick<Records, "biomarkers" | "results">,
 /** Accepts the concerns that the user was shown on this row, and no later ones. */
 export const confirmRow = (draft: ReviewDraft, row: ReviewRow) =>
   editRow(draft, row.id, { confirmed: row.concerns.map(({ key }) => key) });
+
+/** Stores a row's form. A match that was changed holds for the same test on the report's other dates too. */
+export function storeRow(draft: ReviewDraft, rows: ReviewRow[], row: ReviewRow, typed: TypedRow) {
+  const { biomarkerId, asNew, name } = typed;
+  const isRematch = name === row.typed.name && (biomarkerId !== row.typed.biomarkerId || asNew !== row.typed.asNew);
+  const isSameTest = (other: ReviewRow) =>
+    other.seriesKey === row.seriesKey && other.typed.name === name && other.takenOn !== row.takenOn;
+  const followers = isRematch ? rows.filter(isSameTest) : [];
+  return editRows(
+    editRow(row.read ? draft : addRow(draft, row.id), row.id, typed),
+    followers.map(({ id }) => [id, { biomarkerId, asNew }]),
+  );
+}
 
 /** The rows that "all" means. Duplicates are left out, unless there is nothing else. */
 export function includableRows(rows: ReviewRow[]) {

@@ -6,6 +6,7 @@ import {
   isBlank,
   needsCheck,
   removeRow,
+  storeRow,
   typedRowSchema,
   type ReviewDraft,
   type ReviewRow,
@@ -51,7 +52,7 @@ export function useRowEditor({ source, draft, rowsOf, update }: Review, firstId:
     const { values } = form;
     const isUnchanged = values === stored.current;
     stored.current = values;
-    return update((draft) => change(isUnchanged ? draft : editRow(isAdded ? addRow(draft, id) : draft, id, values)));
+    return update((draft) => change(isUnchanged ? draft : storeRow(draft, rows, row, values)));
   }
 
   const storeTyping = useEffectEvent(() => form.values !== stored.current && store());
