@@ -95,7 +95,7 @@ export class Sheet {
 
   /** As `keepTogether`, for the lines of a result, which also count towards `rowsPerPage`. */
   makeRoomForResult(lines: number) {
-    return this.keepTogether(this.rowsOnPage === this.paper.rowsPerPage ? Infinity : lines);
+    return this.keepTogether(this.rowsOnPage >= (this.paper.rowsPerPage ?? Infinity) ? Infinity : lines);
   }
 
   record(answers: Answer[]) {

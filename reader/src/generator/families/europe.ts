@@ -162,9 +162,11 @@ export const EUROPE: Family[] = [
     panels: NUMERIC_PANELS,
     wording: { Flags: "↑,↓;H,L" },
     draw(report) {
+      const { random } = report;
       letterhead(report);
+      for (const row of allResults(report)) row.code = random.pick([..."CIKLMNO"]) + random.digits(2);
       resultTable(report, [
-        ["{Test}", 40, report.random.pick(["{name}", "{name} (ICD-9: L43)"])],
+        ["{Test}", 40, random.pick(["{name}", "{name} (ICD-9: {code})"])],
         ["Wynik", 11, "{value}", RIGHT],
         UNIT,
         ["MIN", 9, "{low}", RIGHT],
