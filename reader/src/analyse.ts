@@ -5,7 +5,7 @@ import { numeralsOf } from "./fields/quantities";
 import { calendarOf } from "./fields/report-date";
 import { rowOf } from "./fields/rows";
 import { specimensOf } from "./fields/specimens";
-import { SURE_EVIDENCE } from "./layout/evidence";
+import { FIRM_EVIDENCE, SURE_EVIDENCE } from "./layout/evidence";
 import { assignHeaders } from "./layout/headers";
 import { isNumeric } from "./layout/kinds";
 import { linesOf } from "./layout/lines";
@@ -21,7 +21,9 @@ export function analyse(pages: PageWords[], { locale }: { locale: string }): Fin
 
   const found = pageLines.flatMap(candidatesOn);
   // Letters, bills and prescriptions have lines that could be results, but none that surely is one.
-  const isLabReport = found.some(({ evidence, value }) => evidence >= SURE_EVIDENCE || has(value, "verdict"));
+  const isLabReport =
+    found.some(({ evidence, value }) => evidence >= SURE_EVIDENCE || has(value, "verdict")) ||
+    found.filter(({ evidence }) => evidence >= FIRM_EVIDENCE).length >= 3;
   const candidates = isLabReport ? found : [];
   const measured = candidates.flatMap((candidate) =>
     measurementsOf(candidate).map((measurement) => ({ candidate, measurement })),

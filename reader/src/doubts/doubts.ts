@@ -1,7 +1,7 @@
-import { isUnit, rangeStatus, sameUnit, type CatalogueTest, type Doubt, type ReadRow } from "@lab-tracker/core";
+import { isUnit, rangeStatus, type CatalogueTest, type Doubt, type ReadRow } from "@lab-tracker/core";
 import type { Measurement } from "../fields/measurements";
 import type { PrintedRange } from "../fields/printed-ranges";
-import { isUsualUnit } from "../fields/units";
+import { isUsualUnit, looksTheSame } from "../fields/units";
 import { support } from "../layout/columns";
 import { FIRM_EVIDENCE } from "../layout/evidence";
 import { isNumeric, isTextResult } from "../layout/kinds";
@@ -120,7 +120,9 @@ const CHECKS: Record<Exclude<Doubt["field"], "date">, Check[]> = {
   ],
   unit: [
     ({ row, unit }) =>
-      row.unit && !sameUnit(row.unit, textOf(unit)) && `The unit was read as ${textOf(unit)} and corrected.`,
+      row.unit &&
+      !looksTheSame(textOf(unit).replace(/[()[\],]/g, ""), row.unit.replace(/[()[\],]/g, "")) &&
+      `The unit was read as ${textOf(unit)} and corrected.`,
     (reasoning) =>
       reasoning.row.unit && isOcr(reasoning) && !isUnit(reasoning.row.unit) && "This unit is not a known one.",
     (reasoning) => {

@@ -7,6 +7,7 @@ export type DateReadings = Partial<Record<DateOrder, string>>;
 
 /** Two-digit years up to this one are in the 2000s. */
 const LAST_SHORT_YEAR = 49;
+const MONTH_FIRST_REGIONS = ["US", "PR", "GU", "VI", "AS", "MP", "PH", "FM", "MH", "PW", "CA"];
 
 const YEAR_FIRST = /((?:19|20)\d\d)([-/.])(\d\d?|\p{L}{3})\2(\d\d?)/uy;
 /** The year may run into a time when OCR loses the space. */
@@ -16,7 +17,10 @@ const DAY_THEN_MONTH = new RegExp(
   String.raw`(\d\d?)(?:st|nd|rd|th|er|º)?[-/. ]{0,3}(?:de |of )?(\p{L}{3,12}?)[-/., ]{0,3}(?:del? )?${YEAR}`,
   "iuy",
 );
-const MONTH_THEN_DAY = new RegExp(String.raw`(\p{L}{3,10})[-/. ]{0,2}(\d\d?)(?:st|nd|rd|th)?[-/, ]{1,2}${YEAR}`, "uy");
+const MONTH_THEN_DAY = new RegExp(
+  String.raw`(\p{L}{3,10})[-/. ]{0,2}(\d\d?)(?:st|nd|rd|th)?(?:[-/, ]{1,2}|(?=20\d\d))${YEAR}`,
+  "uy",
+);
 
 function isoDate(yearText = "", monthText = "", dayText = ""): string | undefined {
   const century = yearText.length > 2 ? 0 : Number(yearText) > LAST_SHORT_YEAR ? 1900 : 2000;
@@ -68,7 +72,7 @@ export function provenOrder(dates: DateReadings[]): DateOrder | undefined {
   return dayFirst > monthFirst ? "dayFirst" : "monthFirst";
 }
 
+/** Intl formats a locale that it lacks, such as en-EG, as American, so the region decides. */
 export function orderInLocale(locale: string): DateOrder {
-  const parts = new Intl.DateTimeFormat(locale).formatToParts(0);
-  return parts.find(({ type }) => type === "day" || type === "month")?.type === "month" ? "monthFirst" : "dayFirst";
+  return MONTH_FIRST_REGIONS.includes(new Intl.Locale(locale).maximize().region ?? "") ? "monthFirst" : "dayFirst";
 }

@@ -1,4 +1,3 @@
-import { isUnit } from "@lab-tracker/core";
 import { phraseAt } from "../languages/vocabulary";
 import { has, is, type Lexeme, type TokenKind } from "../layout/model";
 import { dateAt } from "./dates";
@@ -6,6 +5,7 @@ import { isKnownTest } from "./names";
 import { withRanges } from "./range-lexer";
 
 const MAX_UNIT_WORDS = 5;
+const LONGEST_UNIT = 32;
 
 const TOKEN_START = /[\p{L}\p{N}<>≤≥%‰/*↑↓▲▼⬆⬇!+~#×-]|(?<![\p{L}\p{N}.)])[.,](?=\d)|(?<=\d ?)\.{2,3}/gu;
 const RATIO = /(\d+(?:[.,]\d+)?) ?: ?(\d+(?:[.,]\d+)?)(?::\d\d)?(?: ?[ap]m\b)?|1\/\d{2,4}(?![\d/\p{L}])/iuy;
@@ -17,7 +17,10 @@ const POWER_OF_TEN = /[x×*] ?10|10(?:[\^*Ee~]\d|[²³⁶⁹¹]|(?:[369]|12)\/\p
 const MARK = /[<>≤≥](?: ?(?:or|ou|o|\/) ?=| ?=)?|\++(?:\/-)?|-+|\*+|!+|\.{2,3}|[↑↓▲▼⬆⬇]+|[~#%]/iy;
 /** Stops short of a decimal number that lost the space before it. */
 const WORD = /[\p{L}\p{N}][\p{L}\p{M}]*(?:-?(?!\d+[.,]\d)\d+[\p{L}\p{M}]*|\d(?=\p{L}))*(?:(?<=\p{L})\+{1,2}(?!\d))?/uy;
-const WORD_WITH_DIGITS = /\d+(?:[.,]\d+)?-?\p{L}[\p{L}\p{M}\p{N}]*/uy;
+const WORD_WITH_DIGITS = /\d+(?:[.,]\d+(?=-\p{Lu}|\p{L})|)-?\p{L}[\p{L}\p{M}\p{N}]*/uy;
+/** A telephone or file number. */
+const CODE = /\d+(?:-\d+){2,}(?![.,]?\d)|0\d+-\d{3,}/y;
+const UNIT_END = /(?<=[^\s()\]])(?:[\s)\],;:(]|\.?$)|(?<=[lL%])[\d<>]/g;
 const UNIT_SHAPE = /[\p{L}\d^*~.%]*\/[\p{L}][\p{L}\p{N}./^]*(?![^\s)\],;])/uy;
 
 function endOf(pattern: RegExp, text: string, start: number): number | undefined {
@@ -25,23 +28,36 @@ function endOf(pattern: RegExp, text: string, start: number): number | undefined
   return pattern.test(text) ? pattern.lastIndex : undefined;
 }
 
+/** Tells whether a text is a unit. OCR text may be one with a look-alike in it. */
+type UnitTest = (text: string) => boolean;
+
+/** Where the lexer stands. */
+interface Cursor {
+  text: string;
+  start: number;
+  previous: Lexeme | undefined;
+  isUnit: UnitTest;
+}
+
 /** The end of the longest known unit that starts here. */
-function unitEnd(text: string, start: number): number | undefined {
-  const ends = [...text.slice(start, start + 32).matchAll(/(?<=[^\s(])(?:[\s)\],;:(]|$)|(?<=[lL%])[\d<>]/g)];
-  const candidates = ends.slice(0, MAX_UNIT_WORDS).map(({ index }) => start + index);
-  return candidates.findLast((end) => isUnit(text.slice(start, end)));
+function unitEnd({ text, start, isUnit }: Cursor): number | undefined {
+  const ends = [...text.slice(start, start + LONGEST_UNIT).matchAll(UNIT_END)].slice(0, MAX_UNIT_WORDS);
+  return ends.map(({ index }) => start + index).findLast((end) => isUnit(text.slice(start, end)));
 }
 
 /** A unit follows a number, a flag or a bracket, or starts a cell. Within a name only an unmistakable one counts. */
-function unitAt(text: string, start: number, previous: Lexeme | undefined): number | undefined {
-  const afterNumber = is(previous, "number", "mark") || has(previous, "highFlag", "lowFlag", "otherFlag");
+function unitAt(cursor: Cursor): number | undefined {
+  const { text, start, previous } = cursor;
+  if (/\p{L}/u.test(text.charAt(start - 1))) return undefined;
+  const followsValue = is(previous, "number", "mark") || has(previous, "highFlag", "lowFlag", "otherFlag");
   const shapeEnd = endOf(UNIT_SHAPE, text, start);
-  const expected = !previous || afterNumber || /[([]/.test(text.charAt(start - 1));
-  if (!expected && !(text[start - 1] === " " && (shapeEnd || /[%x×1]/.test(text.charAt(start))))) return undefined;
-  return (
-    unitEnd(text, start) ??
-    (is(previous, "number") && !phraseAt(text, start)?.terms.includes("noResult") ? shapeEnd : undefined)
-  );
+  const isExpected = !previous || followsValue || /[([]/.test(text.charAt(start - 1));
+  if (!isExpected && !shapeEnd && !/[%x×1]/.test(text.charAt(start))) return undefined;
+  const end = unitEnd(cursor);
+  // `Index` and `Ratio` also start names.
+  if (end && !previous && /^\p{L}+$/u.test(text.slice(start, end)) && endOf(/[ :]+\p{L}{2}/uy, text, end))
+    return undefined;
+  return end ?? (is(previous, "number") && !phraseAt(text, start)?.terms.includes("noResult") ? shapeEnd : undefined);
 }
 
 function numberEnd(text: string, start: number): number | undefined {
@@ -51,10 +67,13 @@ function numberEnd(text: string, start: number): number | undefined {
   return spacedEnd && !(start > 0 && isKnownTest(text.slice(0, end))) ? spacedEnd : end;
 }
 
-function numericAt(text: string, start: number, previous: Lexeme | undefined): Lexeme | undefined {
+function numericAt(cursor: Cursor): Lexeme | undefined {
+  const { text, start, previous } = cursor;
   const lexeme = (kind: TokenKind, end: number): Lexeme => ({ kind, start, end, terms: [] });
   const powerEnd = endOf(POWER_OF_TEN, text, start);
-  if (powerEnd) return lexeme("unit", unitEnd(text, start) ?? endOf(/\S+/y, text, powerEnd) ?? powerEnd);
+  if (powerEnd) return lexeme("unit", unitEnd(cursor) ?? endOf(/[^\s)]*(?: ?\/ ?[^\s)]+)?/y, text, powerEnd)!);
+  const codeEnd = endOf(CODE, text, start);
+  if (codeEnd) return lexeme("word", codeEnd);
   const gradeEnd = endOf(GRADE, text, start);
   if (gradeEnd) return { ...lexeme("word", gradeEnd), terms: ["description"] };
   RATIO.lastIndex = start;
@@ -65,21 +84,22 @@ function numericAt(text: string, start: number, previous: Lexeme | undefined): L
   if (!end) return undefined;
   const number = lexeme("number", end);
   const wordEnd = endOf(WORD_WITH_DIGITS, text, start);
-  if (!wordEnd || endOf(POWER_OF_TEN, text, end) || unitAt(text, end, number)) return number;
+  if (!wordEnd || endOf(POWER_OF_TEN, text, end) || unitAt({ ...cursor, start: end, previous: number })) return number;
   // `25-OH` and `1ère` are words; `12H` and `3to5` start with a number.
   const isFlagged = /^(?:[HL]{1,2}|High|Low)$/.test(text.slice(end, wordEnd));
   const isLinked = /^(?:to|a|à|bis|até)\d/.test(text.slice(end));
   return isFlagged || isLinked || has(previous, "to", "under", "over") ? number : lexeme("word", wordEnd);
 }
 
-function lexemeAt(text: string, start: number, previous: Lexeme | undefined): Lexeme | undefined {
+function lexemeAt(cursor: Cursor): Lexeme | undefined {
+  const { text, start, previous } = cursor;
   const date = dateAt(text, start);
   if (date) return { kind: "date", start, end: date.end, terms: [] };
-  const numeric = numericAt(text, start, previous);
+  const numeric = numericAt(cursor);
   if (numeric) return numeric;
 
   const phrase = phraseAt(text, start);
-  const unit = unitAt(text, start, previous);
+  const unit = unitAt(cursor);
   if (unit && unit >= (phrase?.end ?? 0)) {
     return { kind: "unit", start, end: unit, terms: unit === phrase?.end ? phrase.terms : [] };
   }
@@ -97,13 +117,13 @@ function lexemeAt(text: string, start: number, previous: Lexeme | undefined): Le
 }
 
 /** Cuts a cell's text into numbers, ranges, dates, units, known phrases and other words. */
-export function lex(text: string): Lexeme[] {
+export function lex(text: string, isUnit: UnitTest): Lexeme[] {
   const lexemes: Lexeme[] = [];
   for (let position = 0; position < text.length;) {
     TOKEN_START.lastIndex = position;
     const start = TOKEN_START.exec(text)?.index;
     if (start === undefined) break;
-    const lexeme = lexemeAt(text, start, lexemes.at(-1));
+    const lexeme = lexemeAt({ text, start, previous: lexemes.at(-1), isUnit });
     if (lexeme) lexemes.push(lexeme);
     position = lexeme?.end ?? start + 1;
   }

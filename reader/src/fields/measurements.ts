@@ -42,11 +42,7 @@ function secondValue({ fields, value }: Candidate): Token | undefined {
   return fields.slice(fields.indexOf(value) + 1).find((token) => {
     if (!is(token, "number") || isOld(token) || ["low", "high"].includes(roleAt(token) ?? "")) return false;
     const unit = unitAfter(token);
-    if (unit && firstUnit)
-      return (
-        !sameUnit(unit, firstUnit) &&
-        !isPlainWord(beside(token, -1)) === (beside(token, -1)?.text.toLowerCase() !== "soit")
-      );
+    if (unit && firstUnit) return !sameUnit(unit, firstUnit) && !isPlainWord(beside(token, -1));
     return hasTwoRanges && opensCell(token) && token.left < fields.findLast(isRange)!.left;
   });
 }
@@ -54,14 +50,8 @@ function secondValue({ fields, value }: Candidate): Token | undefined {
 /** A unit that the lexicon lacks is known by its column, or by standing right after the value. */
 function unknownUnit(tokens: Token[], { value, findColumn }: Candidate): Token[] {
   const token = tokens.find((other) => {
-    if (
-      other === value ||
-      isRange(other) ||
-      isFlag(other) ||
-      isBlank(other) ||
-      is(other, "date") ||
-      isTextResult(other)
-    )
+    const isFlagHere = isFlag(other) && support(findColumn(other, other.cell.line), "unit") < 1;
+    if (other === value || isRange(other) || isFlagHere || isBlank(other) || is(other, "date") || isTextResult(other))
       return false;
     if (beside(other, -1) && beside(other, -1) !== value && !isFlag(beside(other, -1))) return false;
     const rest = other.cell.text.slice(other.start);

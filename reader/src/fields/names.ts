@@ -30,3 +30,9 @@ export function tidyName(name: string): string {
     .replace(/(?:[\s*:,=]|(?<=\s)-|(?<=[\p{L})] ?)0\d$|\(\))+$/u, "")
     .replace(/\s+/g, " ");
 }
+
+/** OCR gives a raised footnote mark as an ordinary digit. */
+export function withoutFootnote(name: string): string {
+  const stem = name.replace(/(?<=\p{L}{3}|\)) ?[\d°º²¹'"”]{1,2}$/u, "");
+  return stem !== name && !isKnownTest(name) && testsFor(stem).length > 0 ? stem : name;
+}

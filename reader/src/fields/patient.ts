@@ -8,9 +8,6 @@ export interface Patient {
   age?: number;
 }
 
-const SEX_LABEL = /^(?:sex[eo]?|gender|sesso|geschlecht|geslacht|p[lł]e[cć]|cinsiyeti?|g[eé]nero)$/i;
-const AGE_LABEL = /^(?:[aâ]ged?|alter|edad|idade|et[aà]|leeftijd|wiek|ya[sş]ı?)$/i;
-
 export function cellBelow(cell: Cell, lines: Line[], offset: 1 | -1 = 1): Cell | undefined {
   const at = lines.indexOf(cell.line);
   return [lines[at + offset], lines[at + 2 * offset], lines[at + 3 * offset]]
@@ -53,7 +50,7 @@ function nameIn(tokens: Token[], lines: Line[]): string | undefined {
 }
 
 function sexIn(tokens: Token[], lines: Line[]): Patient["sex"] {
-  const answers = tokens.filter(({ text }) => SEX_LABEL.test(text)).flatMap((label) => answersTo(label, lines).flat());
+  const answers = tokens.filter((token) => has(token, "sexLabel")).flatMap((label) => answersTo(label, lines).flat());
   const spelledOut = tokens.filter(
     (token) => (token.text.length > 3 || token.bracketed) && !token.cell.line.tokens.some(isRange),
   );
@@ -63,7 +60,7 @@ function sexIn(tokens: Token[], lines: Line[]): Patient["sex"] {
 
 function ageIn(tokens: Token[], lines: Line[]): number | undefined {
   const answers = tokens
-    .filter(({ text }) => AGE_LABEL.test(text))
+    .filter((token) => has(token, "ageLabel"))
     .flatMap((label) => answersTo(label, lines).map(([first]) => first!));
   const inYears = tokens.filter((token) => has(beside(token, 1), "years") && token.cell.tokens.length <= 6);
   const age = [...answers, ...inYears].map(({ text }) => /^(\d{1,3})(?:\p{L}*)$/u.exec(text)?.[1]).find(Boolean);

@@ -17,9 +17,7 @@ export interface PrintedRange {
 const roughly = (numeral = "") => Number(numeral.replace(/\s/g, "").replace(",", "."));
 
 /** `18-60 years` says whom a range is for. */
-export const isAgeSpan = (token: Token) =>
-  isRange(token) &&
-  (has(beside(token, 1), "years") || /^(?:days?|weeks?|months?|wks?)$/i.test(beside(token, 1)?.text ?? ""));
+export const isAgeSpan = (token: Token) => isRange(token) && has(beside(token, 1), "years", "daysOrMonths");
 
 /** Some forms write `4.5:6` for 4.5 to 6. */
 const isColonRange = (token: Token) =>

@@ -52,7 +52,8 @@ function kindOf(token: Token, lines: Line[]): DateKind {
   const { cell } = token;
   const { cells, columns, isHeader } = cell.line;
   const column = isHeader && columns.find(({ date }) => date === token);
-  if (column) return column.role === "previous" ? "unrelatedDate" : "column";
+  const isBesideCurrent = columns.some(({ role, date }) => role === "value" && !date);
+  if (column) return column.role === "previous" || isBesideCurrent ? "unrelatedDate" : "column";
   const isLabel = (other: Cell | undefined) =>
     other && !other.tokens.some((word) => is(word, "date")) && !/: ?[\p{L}\d]/u.test(other.text);
   const nearby = [cells[cells.indexOf(cell) - 1], cellBelow(cell, lines, -1), cellBelow(cell, lines)].filter(isLabel);
@@ -86,7 +87,10 @@ export function calendarOf(lines: Line[], resultLines: Line[], resultDates: Toke
   const isResultLine = new Set(resultLines);
   const dates = tokens
     .filter((token) => resultDates.includes(token) || !isResultLine.has(token.cell.line) || token.start > 0)
-    .map((token): PrintedDate => ({ token, kind: resultDates.includes(token) ? "column" : kindOf(token, lines) }));
+    .map((token): PrintedDate => ({
+      token,
+      kind: resultDates.includes(token) && !token.cell.line.isHeader ? "column" : kindOf(token, lines),
+    }));
 
   const proven = provenOrder(tokens.map(({ text }) => readingsOf(text)));
   const order = () => proven ?? closerOrder(dates) ?? orderInLocale(locale);
@@ -97,7 +101,7 @@ export function calendarOf(lines: Line[], resultLines: Line[], resultDates: Toke
   // With several dated columns the report is as new as the newest. Of unlabelled dates the oldest is a birth date.
   const columnDates = new Set(resultDates.map(read));
   const rankOf = ({ token, kind }: PrintedDate) =>
-    (columnDates.size > 1 && resultDates.includes(token) ? RANKS.collectedDate + 1 : RANKS[kind]) -
+    (columnDates.size > 1 && kind === "column" ? RANKS.collectedDate + 1 : RANKS[kind]) -
     (token.cell.tokens.length > 14 ? IN_PROSE_PENALTY : 0);
   const newestFirst = (date: PrintedDate) =>
     date.kind === "column" || date.kind === "unlabelled" ? Date.parse(read(date.token)) / 1e14 : 0;

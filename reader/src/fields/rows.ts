@@ -7,7 +7,7 @@ import { is, lineOf, textOf, type Token } from "../layout/model";
 import type { Candidate } from "../layout/page";
 import { applicableRange } from "./bands";
 import type { Measurement } from "./measurements";
-import { testsFor, tidyName } from "./names";
+import { testsFor, tidyName, withoutFootnote } from "./names";
 import type { DecimalMark } from "./numbers";
 import type { Patient } from "./patient";
 import { quantitiesOf } from "./quantities";
@@ -49,7 +49,8 @@ export function rowOf(candidate: Candidate, measurement: Measurement, surroundin
   const { patient, decimalMark, specimen, testDate } = surroundings;
   const { value, ranges, flag } = measurement;
   const { page } = lineOf(candidate);
-  const rawName = tidyName(nameOf(candidate));
+  const printedName = tidyName(nameOf(candidate));
+  const rawName = page.source === "ocr" ? withoutFootnote(printedName) : printedName;
   const tests = testsFor(rawName);
   const printedUnit = unitTextOf(measurement.unit);
   const unit = (page.source === "ocr" && printedUnit ? unitFromOcr(printedUnit, tests) : printedUnit) || null;

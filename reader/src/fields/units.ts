@@ -1,25 +1,45 @@
-import { isUnit, repairUnit, sameUnit, unitKey, type CatalogueTest } from "@lab-tracker/core";
+import { foldText, repairUnit, sameUnit, unitKey, type CatalogueTest } from "@lab-tracker/core";
+import { distance } from "fastest-levenshtein";
+import { best } from "../weighing";
 
-/** From -1 to 1: how strongly a unit says that its number is a laboratory result, and not a dose or a length. */
-export function unitStrength(unit: string): number {
-  if (
-    /^(?:[mµμuk]?g|mcg|cm|m[lL]|IU|UI|IE|kg\/m.|°C|min)\.?$|\/(?:k?g|s|m2)$/.test(unit) &&
-    !/(?:[lg]|Osm)\/k?g$/i.test(unit)
-  )
-    return -0.5;
-  if (!isUnit(unit)) return 0.5;
+/** Doses, lengths and speeds. */
+const EVERYDAY_UNIT = /^(?:[mµμuk]?g|mcg|cm|m[lL]|IU|UI|IE|kg\/m.|°C|min|c?m\/s(?:ec)?|m[lL]\/m2|mg\/kg|minutes)$/;
+const MOST_MISREAD_LETTERS = 2;
+
+export const isRepairableUnit = (text: string) => repairUnit(text) !== null;
+
+/** From -1 to 1: how strongly a unit says that its number is a laboratory result. */
+export function unitStrength(text: string): number {
+  const unit = repairUnit(text);
+  if (unit === null) return 0.4;
+  if (EVERYDAY_UNIT.test(unit)) return -0.4;
   return /\/|^1e-15 l$|^1e-12 g$/.test(unitKey(unit)) ? 1 : 0.3;
 }
 
 export const isUsualUnit = (unit: string, tests: CatalogueTest[]) =>
   tests.some(({ units }) => units.some((usual) => sameUnit(usual, unit)));
 
-/** The unit that OCR text stands for. Text that is no known unit stays as it is. */
-export const unitFromOcr = (text: string, tests: CatalogueTest[]) =>
-  repairUnit(
-    text,
-    tests.flatMap(({ units }) => units),
-  ) ?? text;
+/** Without what OCR cannot tell apart, or drops without changing the meaning. */
+const outline = (unit: string) =>
+  foldText(unit)
+    .replace(/μ/g, "u")
+    .replace(/^[x×*]|[\s^~.]/g, "")
+    .replace(/[1i|/!]/g, "l");
+
+/** Whether a repair only chose among strokes that look the same, as in `g/1`. */
+export const looksTheSame = (read: string, repaired: string) => outline(read) === outline(repaired);
+
+/** The unit that OCR text stands for: itself, a look-alike, or the usual unit of the test that it nearly spells. */
+export function unitFromOcr(text: string, tests: CatalogueTest[]): string {
+  const usual = tests.flatMap(({ units }) => units);
+  const repaired = repairUnit(text, usual);
+  // A whole unit is believed even where it is unusual: mg/L must never become mg/dL.
+  const isWhole = repaired !== null && /[/%]/.test(repaired) && !/10\^?[36³⁶]\/[lL]$/.test(repaired);
+  if (repaired !== null && (isWhole || isUsualUnit(repaired, tests))) return repaired;
+  const slips = (unit: string) => distance(outline(text), outline(unit));
+  const near = usual.filter((unit) => slips(unit) <= Math.min(MOST_MISREAD_LETTERS, outline(unit).length - 1));
+  return best(near, (unit) => -slips(unit)) ?? repaired ?? text;
+}
 
 /** Cells per microlitre or smaller counts are whole numbers, so a separator in one marks thousands. */
 export const countsWholeCells = (unit: string | null) => sameUnit(unit, "/uL") || sameUnit(unit, "/mL");

@@ -51,6 +51,13 @@ export interface Vocabulary {
   dose: string;
   /** Small words that a name cannot end in. */
   connector: string;
+  /** Leads to the same result in other terms: "55 %, that is 3.1 G/L". */
+  thatIs: string;
+  /** Labels of the patient's sex and age. */
+  sexLabel: string;
+  ageLabel: string;
+  /** Ages of less than a year. */
+  daysOrMonths: string;
 
   collectedDate: string;
   plainDate: string;

@@ -10,7 +10,7 @@ const FARTHEST = 3.2;
 const FARTHEST_LABELLED = 10;
 const FARTHEST_ABOVE = 1.7;
 /** Lines are read downward, so a line between two rows goes to the upper unless it is clearly nearer the lower. */
-const ABOVE_HANDICAP = 0.2;
+const ABOVE_HANDICAP = 0.3;
 const SATISFIED_HANDICAP = 0.4;
 const MOST_LABEL_WORDS = 5;
 

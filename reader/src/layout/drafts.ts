@@ -1,4 +1,5 @@
 import { familiarity, isKnownTest } from "../fields/names";
+import { isRepairableUnit } from "../fields/units";
 import { best, weigh } from "../weighing";
 import { support, type ColumnFinder } from "./columns";
 import { isFlag, isNaming, isNumeric, isPlainWord, isRange, isTextResult, opensCell } from "./kinds";
@@ -34,18 +35,20 @@ export const isBlank = (token: Token) => has(token, "noResult") || /^-+$/.test(t
 const isPluses = (token: Token) => is(token, "mark") && token.text.startsWith("+");
 const isTitre = (token: Token) => is(token, "ratio") && /^1 ?[:/]/.test(token.text);
 
+/** The digits of `CA 19-9` and `HIV 1 and 2` make no range: they fall, or only count. */
+const isInName = (token: Token) =>
+  is(token, "interval") && /^\d+\D+\d$/.test(token.text) && Number(token.high) <= Number(token.low) + 1;
+
 /** The name at the start of a cell, without the unit, range, flag or label that follows it there. */
 export function nameIn(tokens: Token[]): Token[] {
   const rangeAt = tokens.findIndex(
-    (token, at) =>
-      at > 0 &&
-      isRange(token) &&
-      (token.bracketed || !isKnownTest(textOf(tokens.slice(0, at + 1)))) &&
-      !isPlainWord(tokens[at + 1]),
+    (token, at) => at > 0 && isRange(token) && (token.bracketed || !isInName(token)) && !isPlainWord(tokens[at + 1]),
   );
   const name = rangeAt < 0 ? [...tokens] : tokens.slice(0, rangeAt);
   const isField = (token: Token) =>
-    (is(token, "unit") && (token.text.includes("/") || (token.bracketed && !/^[A-Z][a-z]?$/.test(token.text)))) ||
+    (is(token, "unit") &&
+      isRepairableUnit(token.text) &&
+      (token.text.includes("/") || (token.bracketed && !/^[A-Z][a-z]?$/.test(token.text)))) ||
     (is(token, "mark") && !/[%#]/.test(token.text) && token.cell.text[token.start - 1] === " ") ||
     is(token, "date") ||
     (rangeAt >= 0 && (has(token, "rangeHeading") || (token.bracketed && isFlag(token))));
@@ -74,7 +77,8 @@ function couldBeValue(token: Token): boolean {
   if (isNumeric(token) || isTextResult(token) || isBlank(token)) return true;
   if (isPluses(token))
     return !token.cell.line.tokens.some(
-      (other) => is(other, "number") && other.left > token.left - 4 * token.cell.size,
+      (other) =>
+        (is(other, "number") || isTextResult(other)) && Math.abs(other.left - token.left) < 4 * token.cell.size,
     );
   return is(token, "word") && opensCell(token) && !isFlag(token) && token.cell.tokens.length <= 5;
 }

@@ -22,10 +22,11 @@ const WEIGHTS = {
   bandName: -3,
   sentenceBefore: -3,
   sentenceAfter: -3,
-  valueInName: -1.5,
+  valueInName: -1,
   limitAsValue: -3,
   unknownText: -2.5,
-  bandTable: -4,
+  wordedLimit: -4,
+  bandTable: -7,
   outsideValueColumn: -2.5,
   dose: -5,
 };
@@ -46,23 +47,19 @@ function nameSigns(draft: Draft) {
   const familiarName = familiarity(nameOf(draft));
   const isUnfamiliar = familiarName < 1;
   const lowerCase = words.filter(({ text }) => /^\p{Ll}/u.test(text)).length;
-  const isDetail = (token: Token | undefined) =>
-    has(
-      token,
-      "detail",
-      "remark",
-      "method",
-      "collectedDate",
-      "receivedDate",
-      "reportedDate",
-      "unrelatedDate",
-      "patient",
-    );
+  const isDetail =
+    has(words[0], "detail", "remark", "patient") || has(words.at(-1), "detail") || mentions(words, "method");
   return {
     familiarName,
-    detailName: isUnfamiliar && (isDetail(words[0]) || isDetail(words.at(-1))) ? 1 - familiarName : 0,
+    detailName: isDetail ? 1 - familiarName : 0,
     bandName: isUnfamiliar && has(words[0], ...BAND_TERMS, "rangeHeading", "previousHeading") ? 1 - familiarName : 0,
-    sentenceBefore: isUnfamiliar && (words.length > LONGEST_NAME || (lowerCase > 2 && !opensCell(draft.value))),
+    sentenceBefore:
+      isUnfamiliar &&
+      (words.length > LONGEST_NAME ||
+      /: .*=/.test(words[0]?.cell.text ?? "") ||
+      (lowerCase > 3 && words[0]!.cell === draft.value.cell)
+        ? 1 - familiarName
+        : 0),
   };
 }
 
@@ -75,7 +72,8 @@ function valueSigns({ value, fields, attached, name }: Draft) {
   const isKnownText = isTextResult(value) || isNumeric(value) || is(value, "mark");
   return {
     laboratoryUnit: units.length > 0 ? Math.max(...units.map(({ text }) => unitStrength(text))) : 0,
-    range: hasRange || (isTextResult(value) && others.some(isTextResult)),
+    range:
+      hasRange || (isTextResult(value) && others.some((token) => isTextResult(token) && token.cell !== value.cell)),
     verdict: has(value, "verdict") && opensCell(value),
     flag: others.some((token) => isFlag(token) && token.cell.tokens.length <= 3),
     labelledValue: isValueLabel(fields[0]),
@@ -88,6 +86,7 @@ function valueSigns({ value, fields, attached, name }: Draft) {
     limitAsValue:
       isRange(value) && !hasRange && (is(value, "interval") || mentions(others, "usualBand", "otherBand") ? 1 : 0.6),
     unknownText: !isKnownText,
+    wordedLimit: isRange(value) && /\p{L}{2}/u.test(value.text) && !opensCell(value),
     bandTable: isRange(value) && ranges.length > 1,
     dose: mentions([...name.flat(), ...others], "dose") || has(beside(value, 2), "dose"),
   };
@@ -101,12 +100,17 @@ export function evidenceFor(draft: Draft, findColumn: ColumnFinder): number {
   const nameColumn = findColumn(name, name.cell.line);
   const heading = columnAt(value, lineOf(draft));
   const isUnderOther = heading && overlapOf(heading, value) > 0 && column.header.other;
+  const signs = { ...nameSigns(draft), ...valueSigns(draft) };
+  // A long name can run up against its value.
+  const isApart = opensCell(value) || (column.neighbours.value ?? 0) > 0.6;
   return weigh(WEIGHTS, {
-    ...nameSigns(draft),
-    ...valueSigns(draft),
+    ...signs,
+    // Specific gravity is a "weight" in German.
+    detailName: signs.range && (column.neighbours.value ?? 0) > 0.6 ? signs.detailName / 3 : signs.detailName,
+    valueInName: signs.valueInName && !isApart,
     underValueHeading: opensCell(value) && column.header.value,
     alignedWithSureRows:
-      opensCell(value) &&
+      isApart &&
       Math.min(1, 2 * (column.neighbours.value ?? 0)) * Math.max(0.4, Math.min(1, 2 * support(nameColumn, "name"))),
     outsideValueColumn:
       support(column, "value") === 0 && (isUnderOther ? 1 : support(column, "range", "other", "previous", "name") / 2),

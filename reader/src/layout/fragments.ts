@@ -10,7 +10,7 @@ const holdsField = (cell: Cell) =>
 /** Whether a naming cell starts another test, or is a method, a note or a result in words of the test before it. */
 function startsTest(cell: Cell, earlier: Cell[], later: Cell[], findColumn: ColumnFinder): boolean {
   const column = findColumn(cell.tokens[0]!, cell.line);
-  if (support(column, "name") > 0.5) return true;
+  if (support(column, "name") > 0.5 || cell.tokens[0]!.start > 1) return true;
   if (support(column, "value", "unit", "range") >= 0.5 && !testsFor(cell.text).length) return false;
   if (![cell, ...later].some(holdsField)) return !cell.line.columns.length || support(column, "other") === 0;
   if (!earlier.some(holdsField) || (column.header.other ?? 0) > 0) return false;

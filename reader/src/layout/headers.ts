@@ -1,7 +1,7 @@
 import type { Term } from "../languages/language";
 import { around, overlapOf } from "./geometry";
 import { isRange } from "./kinds";
-import { has, is, type Cell, type Column, type Line, type Role, type Token } from "./model";
+import { has, is, mentions, type Cell, type Column, type Line, type Role, type Token } from "./model";
 
 /** Where a heading names several roles, as "Previous result" does, the first in this list holds. */
 const HEADINGS: [Role, Term][] = [
@@ -17,9 +17,11 @@ const HEADINGS: [Role, Term][] = [
   ["date", "plainDate"],
 ];
 const TELLING_ROLES: Role[] = ["name", "value", "previous", "unit", "range", "low"];
+const DATED_ROLES: Role[] = ["value", "previous", "date", "other"];
 const LONGEST_HEADING = 7;
 /** How many lines may stand between two parts of one header, such as its dates and its other headings. */
 const HEADER_DEPTH = 4;
+const FIRST_ROWS = 10;
 /** The distance, in heights of the type, within which a line continues the headings above or below it. */
 const WRAP_DISTANCE = 1.9;
 
@@ -52,11 +54,17 @@ const isMeasured = ({ cells }: Line) =>
       (isRange(tokens[0]) || (is(tokens[0], "number") && (is(tokens[1], "unit") || /[.,]/.test(tokens[0]!.text)))),
   );
 
-function isHeader(line: Line, columns: Column[]): boolean {
-  const dated = columns.filter(
-    (column, index) => column.date && (columns[index - 1]?.date ?? columns[index + 1]?.date),
-  );
-  if (dated.length > 1) return !line.cells.slice(1).some(({ text }) => /\p{L}{4}.*:/u.test(text));
+/** Dates side by side head columns only if values stand under them: a patient's details can look the same. */
+function headsDates(columns: Column[], linesBelow: Line[]): boolean {
+  const dated = columns.filter(({ date }) => date);
+  const holdsValue = (column: Column, { cells }: Line) =>
+    cells.some((cell) => /^[<>*] ?\d|^\d[\d.,]*(?: |$)/.test(cell.text) && overlapOf(cell, column) > -cell.size);
+  const isRow = (line: Line) => dated.filter((column) => holdsValue(column, line)).length > 1;
+  const leavesRoomForNames = (line: Line) => dated[0]!.left > line.cells[0]!.left + 2 * line.size;
+  return dated.length > 1 && linesBelow.some(isRow) && linesBelow.some(leavesRoomForNames);
+}
+
+function headsRoles(line: Line, columns: Column[]): boolean {
   const roles = new Set(columns.map(({ role, date }) => role ?? (date && "value")));
   const headed = columns.filter(({ role, date }) => role ?? date).length;
   const hasLabels = line.cells.some(({ text }) => /: ?[\p{L}\d]/u.test(text.replace(/\d:\d/g, "")));
@@ -77,7 +85,12 @@ function merged(upper: Column[], lower: Column[]): Column[] {
     else {
       const keepsOwn = rankOf(column.role) < rankOf(other.role) || column.role === "low" || column.role === "high";
       const role = keepsOwn ? column.role : other.role;
-      const joined = { ...column, role, date: column.date ?? other.date, unit: column.unit ?? other.unit };
+      const joined = {
+        ...column,
+        role,
+        date: role && !DATED_ROLES.includes(role) ? undefined : (column.date ?? other.date),
+        unit: column.unit ?? other.unit,
+      };
       if (spansSeveral) columns.push(joined);
       else columns[columns.indexOf(other)] = { ...joined, ...around([other, column]) };
     }
@@ -85,6 +98,27 @@ function merged(upper: Column[], lower: Column[]): Column[] {
   const isReplaced = (column: Column) =>
     upper.includes(column) && lower.filter((part) => overlapOf(part, column) > 0).length > 1;
   return columns.filter((column) => !isReplaced(column)).sort((a, b) => a.left - b.left);
+}
+
+/** Dates of birth, receipt or printing have their labels beside or above them. */
+const isLabelled = (...lines: (Line | undefined)[]) =>
+  lines.some((line) =>
+    line?.cells
+      .slice(1)
+      .some(
+        ({ tokens }) =>
+          tokens.length < 6 &&
+          mentions(tokens, "receivedDate", "reportedDate", "unrelatedDate") &&
+          !mentions(tokens, "valueHeading", "previousHeading"),
+      ),
+  );
+
+/** "From" or "High" alone heads no limit. */
+function withoutLoneLimit(columns: Column[]): Column[] {
+  const limits = columns.filter(({ role }) => role === "low" || role === "high");
+  return new Set(limits.map(({ role }) => role)).size === 1
+    ? columns.map((column) => (limits.includes(column) ? { ...column, role: undefined } : column))
+    : columns;
 }
 
 /** Tells every line of a report which header it stands under. A header holds until the next, across pages too. */
@@ -98,13 +132,18 @@ export function assignHeaders(lines: Line[]) {
 
   let columns: Column[] = [];
   let depth = Infinity;
+  let hadRoles = false;
   for (const [index, line] of lines.entries()) {
     if (line.page.source === "ocr" && line.index === 0) columns = [];
-    if (!line.isHeader && isHeader(line, headings[index]!)) {
+    const hasRoles = headsRoles(line, headings[index]!);
+    const hasDates =
+      !isLabelled(line, lines[index - 1]) && headsDates(headings[index]!, lines.slice(index + 1, index + FIRST_ROWS));
+    if (!line.isHeader && (hasRoles || hasDates)) {
       const parts = [index - 1, index, index + 1].filter((at) => at === index || continues(at, line));
-      const own = parts.map((at) => headings[at]!).reduce(merged);
-      const repeats = own.some(({ role }) => role === "name") && columns.some(({ role }) => role === "name");
-      columns = depth <= HEADER_DEPTH && !repeats ? merged(columns, own) : own;
+      const own = withoutLoneLimit(parts.map((at) => headings[at]!).reduce(merged));
+      const completes = depth <= HEADER_DEPTH && hasRoles !== hadRoles;
+      columns = completes ? merged(columns, own) : own;
+      hadRoles = hasRoles;
       for (const at of parts) lines[at]!.isHeader = true;
       depth = 0;
     } else if (!line.isHeader) depth = isMeasured(line) ? Infinity : depth + 1;

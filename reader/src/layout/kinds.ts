@@ -17,7 +17,17 @@ const FIELD_TERMS: Term[] = [
     "previousHeading",
     "unitHeading",
   ] as const),
-  ...(["flagHeading", "lowHeading", "highHeading", "connector", "to", "under", "over"] as const),
+  ...([
+    "flagHeading",
+    "lowHeading",
+    "highHeading",
+    "connector",
+    "thatIs",
+    "daysOrMonths",
+    "to",
+    "under",
+    "over",
+  ] as const),
 ];
 
 export const isNumeric = (token: Token | undefined) => is(token, "number", "bound", "interval", "ratio");
@@ -32,7 +42,7 @@ export const isPlainWord = (token: Token | undefined) => is(token, "word") && !h
 /** Whether nothing but flags, or a label and its colon, comes before the token in its cell. */
 export function opensCell(token: Token): boolean {
   const previous = beside(token, -1);
-  if (!previous || /[:=]/.test(token.cell.text.slice(previous.end, token.start))) return true;
+  if (!previous || isValueLabel(previous) || /[:=]/.test(token.cell.text.slice(previous.end, token.start))) return true;
   return isFlag(previous) && previous.text.length <= 2 && opensCell(previous);
 }
 
@@ -45,10 +55,11 @@ export function isNaming(tokens: Token[]): boolean {
   const firstNumber = tokens.findIndex((token, index) => index > 0 && isNumeric(token));
   const lead = firstNumber < 0 ? tokens : tokens.slice(0, firstNumber);
   const isUnitWithNote = is(first, "unit") && first.text.includes("/");
-  if (lead.some(isPlainWord) && !isUnitWithNote) return true;
+  // A method stands in brackets under a name.
+  if (lead.some((token) => isPlainWord(token) && !token.bracketed) && !isUnitWithNote) return true;
   // `K`, `Mg` and `Seg` are also a band, a unit and a unit.
   return /^[A-Z]/.test(first.text) && !isTextResult(first) && isKnownTest(textOf(lead));
 }
 
 /** Such as `Result:` before a value. */
-export const isValueLabel = (token: Token | undefined) => has(token, "valueHeading") && !beside(token!, -1);
+export const isValueLabel = (token: Token | undefined) => has(token, "valueHeading") && token!.start === 0;

@@ -1,3 +1,8 @@
+import { isUnit } from "@lab-tracker/core";
+import { isRepairableUnit } from "../fields/units";
+import { phraseAt } from "../languages/vocabulary";
+import { overlapOf } from "./geometry";
+import { cutLists } from "./lists";
 import { lex } from "../fields/lexer";
 import { plainCharacters, repairDigits } from "../fields/look-alikes";
 import type { PageWords } from "../types";
@@ -35,6 +40,30 @@ function withSpreadRangesJoined(line: Phrase[]): Phrase[] {
   return joined;
 }
 
+function endsMidRange(phrase: Phrase): boolean {
+  const text = textOf(phrase);
+  if (phrase.words.length > 5) return false;
+  if (/\d ?(?:-| (?:to|a|à|bis))$|^[<>≤≥]$/.test(text)) return true;
+  const opening = phraseAt(text, 0);
+  return (
+    opening?.end === text.length && text.length > 4 && opening.terms.some((term) => term === "under" || term === "over")
+  );
+}
+
+/** A narrow column breaks a range after its dash. The rest moves up to join it. */
+function joinWrappedRanges(lines: Phrase[][]) {
+  for (const [index, line] of lines.entries()) {
+    for (const [at, upper] of line.entries()) {
+      if (!endsMidRange(upper)) continue;
+      const isRest = (lower: Phrase) =>
+        overlapOf(upper, lower) > 0 && lower.level - upper.level < 1.7 * upper.size && /^\d/.test(textOf(lower));
+      const below = lines.slice(index + 1, index + 3).find((other) => other.some(isRest));
+      const [rest] = below?.splice(below.findIndex(isRest), 1) ?? [];
+      if (rest) line[at] = { ...upper, words: [...upper.words, ...rest.words] };
+    }
+  }
+}
+
 function cellOf(phrase: Phrase, line: Line): Cell {
   const { words, left, top, right, bottom, size } = phrase;
   const text = textOf(phrase);
@@ -44,27 +73,29 @@ function cellOf(phrase: Phrase, line: Line): Cell {
   const xAt = ({ word, start }: (typeof spans)[number], position: number) =>
     word.left + ((word.right - word.left) * (position - start)) / word.text.length;
 
-  cell.tokens = lex(text).map(({ kind, start, end, terms, low, high }): Token => {
-    const covered = spans.filter((span) => span.start < end && span.end > start);
-    const [first, last] = [covered[0]!, covered.at(-1)!];
-    const opened = Math.max(text.lastIndexOf("(", start), text.lastIndexOf("[", start));
-    return {
-      kind,
-      start,
-      end,
-      terms,
-      low,
-      high,
-      cell,
-      text: text.slice(start, end),
-      words: covered.map(({ word }) => word),
-      bracketed: opened > Math.max(text.lastIndexOf(")", start), text.lastIndexOf("]", start)),
-      left: xAt(first, start),
-      right: xAt(last, end),
-      top: first.word.top,
-      bottom: first.word.bottom,
-    };
-  });
+  cell.tokens = lex(text, line.page.source === "ocr" ? isRepairableUnit : isUnit).map(
+    ({ kind, start, end, terms, low, high }): Token => {
+      const covered = spans.filter((span) => span.start < end && span.end > start);
+      const [first, last] = [covered[0]!, covered.at(-1)!];
+      const opened = Math.max(text.lastIndexOf("(", start), text.lastIndexOf("[", start));
+      return {
+        kind,
+        start,
+        end,
+        terms,
+        low,
+        high,
+        cell,
+        text: text.slice(start, end),
+        words: covered.map(({ word }) => word),
+        bracketed: opened > Math.max(text.lastIndexOf(")", start), text.lastIndexOf("]", start)),
+        left: first === last ? xAt(first, start) : Math.min(xAt(first, start), last.word.left),
+        right: Math.max(xAt(last, end), first === last ? -Infinity : first.word.right),
+        top: first.word.top,
+        bottom: first.word.bottom,
+      };
+    },
+  );
   return cell;
 }
 
@@ -74,11 +105,13 @@ export function linesOf(page: PageWords): Line[] {
     .map((word) => ({ ...word, text: plainCharacters(word.text) }))
     .filter(({ text }) => text !== "")
     .map((word) => (page.source === "ocr" ? repairDigits(word) : word));
-  const lines = phraseLines({ ...page, words }).map((phrases) => {
+  const rows = phraseLines({ ...page, words }).map(withSpreadRangesJoined);
+  joinWrappedRanges(rows);
+  const lines = rows.map((phrases) => {
     const level = median(phrases.map((phrase) => phrase.level))!;
     const size = median(phrases.map((phrase) => phrase.size))!;
     const line: Line = { page, index: 0, level, size, cells: [], tokens: [], columns: [], isHeader: false };
-    const cells = withSpreadRangesJoined(phrases).map((phrase) => cellOf(phrase, line));
+    const cells = phrases.flatMap((phrase) => cutLists(cellOf(phrase, line)));
     line.cells = cells.filter(({ tokens }) => tokens.length > 0);
     line.tokens = line.cells.flatMap(({ tokens }) => tokens);
     return line;

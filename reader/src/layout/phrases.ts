@@ -3,7 +3,7 @@ import { median } from "../weighing";
 import { around, heightOf, levelOf, overlapOf, type Rect } from "./geometry";
 
 /** Distances, in heights of the type. */
-const WIDEST_SPACE = { text: 0.85, ocr: 0.7 };
+const WIDEST_SPACE = { text: 0.85, ocr: 0.95 };
 const TOUCHING = 0.12;
 const SAME_PHRASE_LEVEL = 0.3;
 const SAME_LINE_LEVEL = 0.55;

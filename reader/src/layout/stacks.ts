@@ -1,6 +1,6 @@
 import { familiarity } from "../fields/names";
 import { weigh } from "../weighing";
-import type { ColumnFinder } from "./columns";
+import { support, type ColumnFinder } from "./columns";
 import { isBlank, nameIn, valueAmong } from "./drafts";
 import { around, centreOf, levelOf, overlapOf } from "./geometry";
 import { isFlag, isNaming, isNumeric, isPlainWord, isRange, isTextResult, isValueLabel } from "./kinds";
@@ -12,10 +12,11 @@ const PAIR_WEIGHTS = {
   prominentValue: 1.5,
   labelledValue: 2,
   valueWithUnit: 1,
-  inLine: 1,
+  inLine: 1.5,
+  inTableColumns: 2,
   /** For each height of the type between the two. */
   distance: -0.45,
-  nameBelow: -1,
+  nameBelow: -1.5,
   otherNameBetween: -2,
   detailName: -4,
   repeatsLimit: -3,
@@ -55,7 +56,10 @@ function looseValues(fragments: Token[][], findColumn: ColumnFinder): LooseValue
     const labelled = isValueLabel(fragment[0]);
     if (!labelled && is(fragment[0], "word", "date") && !isTextResult(fragment[0]) && !isFlag(fragment[0])) return [];
     // Under a header the line is one row. Without one, each cell may belong to another card.
-    const groups = labelled || fragment[0]!.cell.line.columns.length > 0 ? [fragment] : byCell(fragment);
+    const groups =
+      labelled || fragment[0]!.cell.line.columns.some(({ role, date }) => role === "name" || date)
+        ? [fragment]
+        : byCell(fragment);
     return groups.flatMap((group) => {
       const candidates = labelled
         ? group.slice(1)
@@ -64,8 +68,17 @@ function looseValues(fragments: Token[][], findColumn: ColumnFinder): LooseValue
           );
       const value = valueAmong(candidates, group, findColumn);
       const isLabelOfRange = value && !isNumeric(value) && group.some(isRange) && !labelled;
-      if (!value || isLabelOfRange || (isLoneNumber(value) && !labelled && isOnAxis(value, loneNumbers))) return [];
-      return isRange(value) && !labelled && group[0] !== value ? [] : [{ value, fragment, labelled }];
+      const endsSentence = value?.cell.text.endsWith(".") && !labelled;
+      if (
+        !value ||
+        isLabelOfRange ||
+        endsSentence ||
+        (isLoneNumber(value) && !labelled && isOnAxis(value, loneNumbers))
+      )
+        return [];
+      return isRange(value) && !labelled && (group[0] !== value || is(value, "interval"))
+        ? []
+        : [{ value, fragment, labelled }];
     });
   });
 }
@@ -139,7 +152,11 @@ export function stackedDrafts(fragments: Token[][], drafts: Draft[], findColumn:
         const otherNameBetween = reachable.some(
           (other) => isBetween(other[0]!, name[0]!, loose.value) && familiarityOf(other) === 1,
         );
-        const signs = { ...pairScore(name, familiarityOf(name), loose, limits), otherNameBetween };
+        const inTableColumns = Math.min(
+          support(findColumn(loose.value, loose.value.cell.line), "value"),
+          support(findColumn(name[0]!, name[0]!.cell.line), "name"),
+        );
+        const signs = { ...pairScore(name, familiarityOf(name), loose, limits), otherNameBetween, inTableColumns };
         return { name, loose, score: weigh(PAIR_WEIGHTS, signs) };
       });
   });

@@ -15,6 +15,7 @@ const WEIGHTS = {
   tighterThanRows: 2,
   valueBetween: 3,
   firstLineFull: 1,
+  unknownAlone: 1,
   firstLineShort: -2.5,
   otherType: -4,
   method: -4,
@@ -70,14 +71,15 @@ function wrapScore(draft: Draft, part: Token[], table: Table): number {
     tighterThanRows: spacing < 0.88 * table.pitch,
     valueBetween: valueRise > 0.25 && valueRise < 0.75,
     firstLineFull: full >= 1,
+    unknownAlone: familiarity(name) < 1,
     firstLineShort: full < 0.85,
     otherType: upperCell.bold !== lowerCell.bold || Math.abs(upperCell.size - lowerCell.size) > tolerance * size,
     method: mentions(part, "method", "remark", "otherHeading") || /: ?\S/.test(partText),
     alreadyKnown: !wholeIsKnown && familiarity(name) === 1,
     partIsKnown: !wholeIsKnown && isKnownTest(partText),
     heading:
-      isAbove &&
-      (mentions(part, "blood", "urine") || (partText === partText.toUpperCase()) !== (name === name.toUpperCase())),
+      (mentions(part, "blood", "urine") && !wholeIsKnown) ||
+      (isAbove && (partText === partText.toUpperCase()) !== (name === name.toUpperCase())),
     sentence: part.length > 7 || (part.length > 3 && partText.endsWith(".")),
   });
 }
