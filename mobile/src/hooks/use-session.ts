@@ -2,6 +2,6 @@ import { useStore } from "zustand";
 import { session } from "@/lib/session/store";
 
 export function useSession() {
-  const { status, account, serverUrl, expiredEmail, failure } = useStore(session);
-  return { status, user: account?.user, serverUrl, expiredEmail, failure };
+  const { status, account, sessionId, serverUrl, expiredEmail, failure } = useStore(session);
+  return { status, user: account?.user, sessionId, serverUrl, expiredEmail, failure };
 }

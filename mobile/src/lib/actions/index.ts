@@ -4,3 +4,4 @@ export type { PickedFile } from "@/lib/sync/ports";
 export * from "./account";
 export * from "./documents";
 export * from "./records";
+export * from "./unsent";

@@ -16,3 +16,6 @@ export async function submit<Name extends CommandName>(name: Name, input: Input<
 }
 
 export const switchProfile = (id: string) => currentSync().switchProfile(id);
+
+/** Sends what waits and fetches everything again. */
+export const syncNow = () => currentSync().refresh();

@@ -24,6 +24,8 @@ interface StoredSession {
 interface SessionState extends StoredSession {
   status: "loading" | "signedOut" | "signedIn";
   sync?: Sync;
+  /** New whenever `sync` is, so that screens can be mounted anew with it. */
+  sessionId?: string;
   /** Why the device's storage could not be opened. */
   failure?: string;
 }
@@ -58,7 +60,7 @@ async function follow() {
     onUnauthorized: () => void endSession(sync, "expired"),
   });
   await sync.load();
-  session.setState({ ...stored, status: "signedIn", sync }, true);
+  session.setState({ ...stored, status: "signedIn", sync, sessionId: newId() }, true);
   sync.wake();
 }
 

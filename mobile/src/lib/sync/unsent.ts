@@ -1,4 +1,3 @@
-import type { ApiErrorBody } from "@lab-tracker/core";
 import { heldEntries, isUnsent, scanOf, type Entry } from "./entry";
 import { unsentScanIds } from "./tidy";
 
@@ -7,7 +6,8 @@ export interface Unsent {
   entry: Entry;
   /** A held one waits for a refused one. */
   state: "pending" | "held" | "refused";
-  failure?: ApiErrorBody;
+  /** The entries that the server refused, each with its `failure`. */
+  refused: Entry[];
 }
 
 /** The outbox as the user counts it: a scan with its draft and details is one thing, and a request to read is none. */
@@ -23,7 +23,7 @@ export function unsentWork(entries: Entry[]): Unsent[] {
     .map((entry) => {
       const steps =
         entry.name === "upload" ? unsent.filter((step) => isStep(step) && scanOf(step) === entry.input.id) : [entry];
-      const failure = steps.find((step) => step.failure)?.failure;
-      return { entry, failure, state: failure ? "refused" : held.has(entry) ? "held" : "pending" };
+      const refused = steps.filter(({ state }) => state === "refused");
+      return { entry, refused, state: refused.length > 0 ? "refused" : held.has(entry) ? "held" : "pending" };
     });
 }
