@@ -17,3 +17,4 @@ export const VERSION = version;
 export const MIGRATIONS_DIR = join(root, "server", "migrations");
 export const SAMPLES_DIR = join(root, "samples");
 export const WEB_BUILD_DIR = join(root, "mobile", "dist");
+export const EMPTY_DATABASE = join(MIGRATIONS_DIR, "empty-database.tar.br");

@@ -3,6 +3,7 @@ import { hasCode } from "./errors";
 import { buildApp } from "./http/app";
 import { startBackground } from "./jobs/background";
 import { OperatorError } from "./operator-error";
+import { takeOrders } from "./operator/control";
 import { openServices, type Parts } from "./services";
 import type { Settings } from "./settings";
 
@@ -15,9 +16,11 @@ export async function startServer(settings: Settings, parts?: Parts) {
   const { host, port } = settings;
   const services = await openServices(settings, parts);
   const stopBackground = await startBackground(services);
+  const stopOrders = services.database.embedded && (await takeOrders(services));
   const app = buildApp(services);
 
   async function close() {
+    stopOrders?.();
     const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
     await Promise.all([app.close(), stopBackground()]);
     clearTimeout(deadline);

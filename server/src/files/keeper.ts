@@ -84,15 +84,10 @@ export function createFileKeeper(database: Database, owners: Owners, store: File
       }
     },
 
-    /** Holds removals back while `work` copies files. */
-    async paused<Outcome>(work: () => Promise<Outcome>) {
+    /** Holds removals back while files are being copied. Returns the function that lets the next sweep go ahead. */
+    pauseRemovals() {
       pauses++;
-      try {
-        return await work();
-      } finally {
-        pauses--;
-        await sweep();
-      }
+      return () => void pauses--;
     },
   };
 }

@@ -33,7 +33,8 @@ export async function webApp(app: FastifyInstance, { folder }: { folder: string 
 
   // The app has one page, which routes by itself. A missing file stays missing, lest the page be cached as a script.
   app.setNotFoundHandler((request, reply) => {
-    const isPage = ["GET", "HEAD"].includes(request.method) && !/^[^?]*\.\w+(\?|$)|^\/api([/?]|$)/.test(request.url);
+    const isPage =
+      ["GET", "HEAD"].includes(request.method) && !/^[^?]*\.\w+(\?|$)|^\/(api|_expo|assets)([/?]|$)/.test(request.url);
     if (!isPage) throw notFound("address");
     if (existsSync(join(folder, "index.html"))) return reply.sendFile("index.html");
     throw new ApiError(404, "not_found", "The web app is not built. The API is under /api.");
