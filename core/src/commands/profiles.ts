@@ -22,7 +22,9 @@ export function deleteProfile(records: Records, { id }: { id: string }): Changes
     remove: {
       profiles: [id],
       documents: under(records.documents),
-      biomarkers: under(records.biomarkers),
+      biomarkers: records.biomarkers
+        .filter(({ profileId }) => profileId === id)
+        .flatMap((biomarker) => [biomarker.id, ...biomarker.formerIds]),
       results: under(records.results),
       reminders: under(records.reminders),
     },

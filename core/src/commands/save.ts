@@ -4,7 +4,7 @@ import { findBiomarker, type Biomarker, type Records, type Result } from "../rec
 import type { Save, SavedRow } from "../schemas";
 import { newBiomarker, twinOf, withAliases, withFormerIds } from "./biomarkers";
 import { idsOf, type Changes, type CommandContext } from "./changes";
-import { documentLink } from "./links";
+import { biomarkerLink, documentLink } from "./links";
 import { checkedMeasurement } from "./results";
 
 /** Finds or makes each row's biomarker, and keeps what that taught about their names. */
@@ -58,6 +58,12 @@ export function saveResults(
   context: CommandContext,
 ): Changes {
   const document = documentLink(records, profileId, documentId, context);
+  for (const { biomarkerId } of rows) {
+    // An unknown id is a fresh one, but another profile's must not be taken for one.
+    if (biomarkerId && findBiomarker(records.biomarkers, biomarkerId)) {
+      biomarkerLink(records, profileId, biomarkerId, context);
+    }
+  }
   const ownBiomarkers = records.biomarkers.filter((biomarker) => biomarker.profileId === profileId);
   const filing = new Filing(ownBiomarkers, profileId, context);
   const savedIds = new Set(idsOf(records.results));
