@@ -6,6 +6,11 @@ export interface Box {
   height: number;
 }
 
+/** A row's line, and within it the value: a cumulative report prints several on one line. */
+export interface LineBox extends Box {
+  value?: Box;
+}
+
 export const DOUBT_FIELDS = ["name", "value", "unit", "range", "date"] as const;
 
 /** Something the user should check against the page, in plain words. */
@@ -21,7 +26,7 @@ export type Specimen = (typeof SPECIMENS)[number];
 /** One result as the reader found it. Names, units and numbers are as printed. */
 export interface ReadRow {
   page: number;
-  box: Box;
+  box: LineBox;
   rawName: string;
   value: number | null;
   valueText: string | null;
