@@ -44,21 +44,26 @@ export function historyOf({ id }: Pick<Biomarker, "id">, results: Result[]) {
 }
 
 export interface BiomarkerSummary {
+  id: string;
   biomarker: Biomarker;
   latest: Result | undefined;
   change: Change | null;
 }
 
-/** Each biomarker with its latest result, in order of name. */
-export function summarizeBiomarkers(biomarkers: Biomarker[], results: Result[]): BiomarkerSummary[] {
-  const histories = groupBy(results, (result) => result.biomarkerId);
+export function sortBiomarkers(biomarkers: Biomarker[]) {
   return biomarkers
     .map((biomarker) => ({ biomarker, key: foldText(biomarker.name) }))
     .sort((a, b) => descending(b.key, a.key))
-    .map(({ biomarker }) => {
-      const [latest, previous] = histories.get(biomarker.id)?.sort(newestFirst) ?? [];
-      return { biomarker, latest, change: changeBetween(latest, previous) };
-    });
+    .map(({ biomarker }) => biomarker);
+}
+
+/** Each biomarker with its latest result, in order of name. */
+export function summarizeBiomarkers(biomarkers: Biomarker[], results: Result[]): BiomarkerSummary[] {
+  const histories = groupBy(results, (result) => result.biomarkerId);
+  return sortBiomarkers(biomarkers).map((biomarker) => {
+    const [latest, previous] = histories.get(biomarker.id)?.sort(newestFirst) ?? [];
+    return { id: biomarker.id, biomarker, latest, change: changeBetween(latest, previous) };
+  });
 }
 
 /** The units that can be a biomarker's default: the present one and its results', one spelling of each. */

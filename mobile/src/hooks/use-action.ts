@@ -14,5 +14,5 @@ export function useAction<Args extends unknown[]>(action: (...args: Args) => Pro
     }
   }
 
-  return { ...state, run };
+  return { ...state, run, reset: () => setState({ busy: false }) };
 }

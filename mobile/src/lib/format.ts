@@ -1,4 +1,4 @@
-import { formatNumber, type Measurement } from "@lab-tracker/core";
+import { formatNumber, type Change, type Measurement } from "@lab-tracker/core";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { decimalMark, locale } from "@/lib/device/locale";
@@ -47,9 +47,13 @@ export function formatRange({ refLow, refHigh }: Pick<Measurement, "refLow" | "r
 
 const signOf = (value: number) => (value > 0 ? "+" : value < 0 ? "−" : "");
 
-export const formatDelta = (delta: number) => signOf(delta) + formatDecimal(Math.abs(delta));
-export const formatPercent = (percent: number) =>
+const formatDelta = (delta: number) => signOf(delta) + formatDecimal(Math.abs(delta));
+const formatPercent = (percent: number) =>
   `${signOf(percent)}${Math.abs(percent).toFixed(1).replace(".", decimalMark)}%`;
+
+/** "Δ +18 (+20.0%)". */
+export const formatChange = ({ delta, percent }: Change) =>
+  `Δ ${formatDelta(delta)}${percent === null ? "" : ` (${formatPercent(percent)})`}`;
 
 export function formatSize(bytes: number) {
   const kilobytes = Math.max(1, Math.round(bytes / 1024));

@@ -1,4 +1,6 @@
 import { Stack } from "expo-router";
+import { Fragment } from "react";
+import { ReminderNotifications } from "@/components/reminders/reminder-notifications";
 import { ConnectingScreen } from "@/components/session/connecting-screen";
 import { useSession } from "@/hooks/use-session";
 import { useStage } from "@/hooks/use-stage";
@@ -12,5 +14,10 @@ export default function SignedInLayout() {
   if (stage === "connecting") return <ConnectingScreen key={sessionId} />;
   // The guard removes this layout a moment later, and no screen may be drawn without a profile meanwhile.
   if (stage !== "ready") return null;
-  return <Stack key={sessionId} screenOptions={{ headerShown: false }} />;
+  return (
+    <Fragment key={sessionId}>
+      <Stack screenOptions={{ headerShown: false }} />
+      <ReminderNotifications />
+    </Fragment>
+  );
 }

@@ -8,17 +8,23 @@ import { optionsOf, PROFILE_KIND_LABELS, SEX_LABELS } from "@/lib/labels";
 export type ProfileValues = Pick<Profile, "name" | "kind" | "birthDate" | "sex" | "species">;
 
 /** The form behind ProfileFields. `save` is given clean values. */
-export function useProfileForm(initial: Partial<ProfileValues>, save: (values: ProfileValues) => Promise<unknown>) {
+export function useProfileForm(
+  initial: Partial<ProfileValues>,
+  save: (values: ProfileValues, initial: ProfileValues) => Promise<unknown>,
+) {
   const { name = "", kind = "self", birthDate = null, sex = null, species = null } = initial;
   return useForm<ProfileValues>({
     initialValues: { name, kind, birthDate, sex, species },
     validationSchema: profileFormSchema,
     validate: ({ birthDate }) => (birthDate && birthDate > today() ? { birthDate: "This date is in the future." } : {}),
-    save: (values) =>
-      save({
-        ...values,
-        ...profileFormSchema.cast({ ...values, species: values.kind === "pet" ? values.species : null }),
-      }),
+    save: (values, opened) =>
+      save(
+        {
+          ...values,
+          ...profileFormSchema.cast({ ...values, species: values.kind === "pet" ? values.species : null }),
+        },
+        opened,
+      ),
   });
 }
 

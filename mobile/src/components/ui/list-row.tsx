@@ -15,10 +15,16 @@ interface ListRowProps {
   trailing?: ReactNode;
   /** A control of its own, beside the part that is pressed. */
   action?: ReactNode;
+  /** Ticks the row that is chosen among its neighbours. */
+  current?: boolean;
+  /** For a row that shows and hides something. */
+  expanded?: boolean;
 }
 
 /** A round icon, a label, a hint and a chevron. It goes in a ListCard. */
-export function ListRow({ label, hint, icon, tone = "primary", onPress, children, trailing, action }: ListRowProps) {
+export function ListRow(props: ListRowProps) {
+  const { label, hint, icon, tone = "primary", onPress, children, trailing, action, current, expanded } = props;
+  const leadsOn = onPress && !action && current === undefined;
   const layout = `min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-4 ${action ? "pr-1" : "pr-4"}`;
   const content = (
     <>
@@ -30,13 +36,20 @@ export function ListRow({ label, hint, icon, tone = "primary", onPress, children
         {hint ? <Text variant="caption">{hint}</Text> : null}
         {children}
       </View>
-      {trailing ?? (onPress && !action && <Icon name="chevron-forward" size={18} tone="quiet" />)}
+      {current && <Icon name="checkmark" tone="accent" />}
+      {trailing ?? (leadsOn && <Icon name="chevron-forward" size={18} tone="quiet" />)}
     </>
   );
   return (
     <View className="flex-row items-center">
       {onPress ? (
-        <Pressable role="button" onPress={() => onPress()} className={`${layout} active:bg-pressed`}>
+        <Pressable
+          role="button"
+          aria-current={current}
+          aria-expanded={expanded}
+          onPress={() => onPress()}
+          className={`${layout} active:bg-pressed`}
+        >
           {content}
         </Pressable>
       ) : (

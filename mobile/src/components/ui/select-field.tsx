@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Field, inputBox, type FieldProps } from "./field";
 import { Icon, type IconName } from "./icon";
@@ -12,6 +13,8 @@ interface SelectFieldProps extends FieldProps {
   onPress: () => void;
   /** Makes the choice one that can be taken back. */
   onClear?: () => void;
+  /** An icon button beside the box. */
+  action?: ReactNode;
 }
 
 /** A field whose value is chosen elsewhere, in a picker or a sheet. */
@@ -21,6 +24,7 @@ export function SelectField({
   icon = "chevron-down",
   onPress,
   onClear,
+  action,
   ...field
 }: SelectFieldProps) {
   return (
@@ -37,6 +41,7 @@ export function SelectField({
           </Text>
           <Icon name={icon} size={18} tone="quiet" />
         </Pressable>
+        {action}
         {onClear && text ? (
           <IconButton icon="close" label={`Clear ${field.label}`} tone="quiet" onPress={onClear} />
         ) : null}

@@ -1,0 +1,1 @@
+export { BiomarkersScreen as default } from "@/components/biomarkers/biomarkers-screen";

@@ -1,0 +1,1 @@
+export { EditBiomarkerScreen as default } from "@/components/biomarkers/edit-biomarker-screen";

@@ -1,0 +1,1 @@
+export { BiomarkerScreen as default } from "@/components/biomarkers/biomarker-screen";

@@ -1,0 +1,1 @@
+export { PagePictures as Original } from "./page-pictures";
