@@ -15,6 +15,8 @@ export interface ReviewSource extends Pick<DocumentWithRows, "rows" | "reportDat
 /** Stands for the report's own date, which rows without a date share. */
 export const MAIN_DATE = "main";
 
+const EARLIER_DATE_DOUBT = "The date of some earlier results could also put the day or the month first.";
+
 export interface DateQuestion {
   /** `MAIN_DATE`, or another date as printed. */
   key: string;
@@ -37,22 +39,26 @@ export function dateFor(key: string, source: ReviewSource, { dates }: ReviewDraf
 export const sharesDateDoubt = (read: ReadRow, source: ReviewSource) =>
   read.testDate !== null || source.reportDate === null;
 
-function withDayAndMonthSwapped(date: string) {
-  const [year, month, day] = date.split("-");
-  return [date, `${year}-${day}-${month}`].filter(isCalendarDate);
+/** The date with day and month changed over, where the doubt is about their order and that makes another date. */
+function otherReading(date: string | null, doubt: string | null | undefined): string[] {
+  const [year, month, day] = date?.split("-") ?? [];
+  const swapped = `${year}-${day}-${month}`;
+  return doubt && /\bmonth\b/i.test(doubt) && swapped !== date && isCalendarDate(swapped) ? [swapped] : [];
 }
 
 function questionOn(key: string, source: ReviewSource, rows: ReadRow[]): DateQuestion | null {
-  const rowDoubts = rows.filter((row) => sharesDateDoubt(row, source)).flatMap((row) => row.doubts);
   const isMain = key === MAIN_DATE;
   const printed = isMain ? source.reportDate : key;
-  const doubt = (isMain ? source.reportDateDoubt : null) ?? rowDoubts.find(({ field }) => field === "date")?.reason;
+  // A report that leaves the order of day and month open leaves it open for its earlier dates too.
+  const sharesOrder = otherReading(printed, source.reportDateDoubt).length > 0;
+  const reportDoubt = isMain ? source.reportDateDoubt : sharesOrder ? EARLIER_DATE_DOUBT : null;
+  const rowDoubts = rows.filter((row) => sharesDateDoubt(row, source)).flatMap((row) => row.doubts);
+  const doubt = reportDoubt ?? rowDoubts.find(({ field }) => field === "date")?.reason ?? null;
   const isUnsettled = isMain && (printed ? printed !== source.eventDate : source.isDatePreset);
   if (!doubt && !isUnsettled) return null;
 
-  const readings = printed ? (doubt ? withDayAndMonthSwapped(printed) : [printed]) : [];
-  const choices = [...new Set(isMain ? [...readings, source.eventDate] : readings)];
-  return { key, printed, doubt: doubt ?? null, choices };
+  const readings = printed ? [printed, ...otherReading(printed, doubt)] : [];
+  return { key, printed, doubt, choices: [...new Set(isMain ? [...readings, source.eventDate] : readings)] };
 }
 
 /** What the user must answer before any result may be filed under these dates. */

@@ -307,6 +307,18 @@ describe("dates", () => {
     expect(review(source).some(needsCheck)).toBe(false);
   });
 
+  it("carries a doubt on the order of day and month, and no other, to the earlier dates", () => {
+    const rows = [glucose(90), glucose(80, { testDate: "2020-02-03" }), glucose(85, { testDate: "2020-05-05" })];
+    const doubting = (reportDateDoubt) => choicesOf(report(rows, { reportDate: "2021-07-04", reportDateDoubt }));
+    expect(doubting("Day or month may come first.").flat()).toEqual([
+      "2021-07-04",
+      "2021-04-07",
+      "2020-02-03",
+      "2020-03-02",
+    ]);
+    expect(doubting("The date has no label.")).toEqual([["2021-07-04"]]);
+  });
+
   it("still doubts a row that has no date on a dated report", () => {
     const row = glucose(80, { testDate: null, doubts: [{ field: "date", reason: "An earlier result." }] });
     expect(review(report([row])).map(needsCheck)).toEqual([true]);

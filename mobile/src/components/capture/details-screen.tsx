@@ -1,12 +1,11 @@
 import { documentFormSchema, documentWithSameFile, type DocumentWithRows } from "@lab-tracker/core";
 import { router } from "expo-router";
 import { FormikProvider } from "formik";
-import { useState } from "react";
 import { Button, FormRefusal, LeaveGuard, Notice, Screen } from "@/components/ui";
-import { useAction } from "@/hooks/use-action";
 import { useForm } from "@/hooks/use-form";
 import { useProfiles } from "@/hooks/use-profiles";
 import { useRecords } from "@/hooks/use-records";
+import { useRemoveCapture } from "@/hooks/use-remove-capture";
 import { useUpload } from "@/hooks/use-upload";
 import { requestReading, submit } from "@/lib/actions";
 import { finishDocument, nextParam, openDetails, waitingIds } from "@/lib/capture/routes";
@@ -28,7 +27,6 @@ export function DetailsScreen({ document, next }: DetailsProps) {
   const profile = useProfiles().find((profile) => profile.id === profileId);
   const upload = useUpload(id);
   const twin = documentWithSameFile(document, useRecords("documents", profileId).records);
-  const [isLeaving, setLeaving] = useState(false);
   const waiting = waitingIds(next);
 
   const form = useForm({
@@ -48,11 +46,7 @@ export function DetailsScreen({ document, next }: DetailsProps) {
     },
   });
 
-  const removal = useAction(async (twinId: string) => {
-    setLeaving(true);
-    await submit("deleteDocument", { id, keepResults: true });
-    finishDocument(twinId, next);
-  });
+  const removal = useRemoveCapture(id, () => twin && finishDocument(twin.id, next));
 
   const caption = joinFacts(profile && `For ${profile.name}`, waiting.length > 0 && `${waiting.length} more to come`);
   if (upload?.state === "refused") {
@@ -97,7 +91,7 @@ export function DetailsScreen({ document, next }: DetailsProps) {
               `It was added as “${documentTitle(twin)}”${twin.eventDate ? `, dated ${formatDate(twin.eventDate)}` : ""}.`
             }
           >
-            <Button size="small" label="Remove this copy" busy={removal.busy} onPress={() => removal.run(twin.id)} />
+            <Button size="small" label="Remove this copy" busy={removal.busy} onPress={removal.run} />
           </Notice>
         )}
         <UploadCard document={document} />
@@ -108,7 +102,7 @@ export function DetailsScreen({ document, next }: DetailsProps) {
               : "When it happened, not when you add it."
           }
         />
-        <LeaveGuard unsaved={form.dirty && !form.isSubmitting && !isLeaving} />
+        <LeaveGuard unsaved={form.dirty && !form.isSubmitting && !removal.busy} />
       </Screen>
     </FormikProvider>
   );

@@ -1,6 +1,5 @@
 import { Button, Notice } from "@/components/ui";
-import { useAction } from "@/hooks/use-action";
-import { submit } from "@/lib/actions";
+import { useRemoveCapture } from "@/hooks/use-remove-capture";
 
 interface RefusedFileProps {
   documentId: string;
@@ -10,10 +9,7 @@ interface RefusedFileProps {
 
 /** The server would not take the file, so the document has nothing to show. */
 export function RefusedFile({ documentId, message = "The server refused it.", onRemoved }: RefusedFileProps) {
-  const removal = useAction(async () => {
-    await submit("deleteDocument", { id: documentId, keepResults: true });
-    onRemoved();
-  });
+  const removal = useRemoveCapture(documentId, onRemoved);
   return (
     <Notice tone="danger" title="This file could not be added" message={removal.error ?? message}>
       <Button

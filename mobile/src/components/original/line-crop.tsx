@@ -1,4 +1,4 @@
-import type { Box, Doubt } from "@lab-tracker/core";
+import type { Box, Doubt, LineBox } from "@lab-tracker/core";
 import { useEffect, useRef } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 import { useSize } from "@/hooks/use-size";
@@ -6,40 +6,52 @@ import type { Picture } from "@/lib/capture/framing";
 import { centredOn, lineScale } from "@/lib/capture/page-view";
 import { PlacedPage } from "./placed-page";
 
-// A page this many points wide shows ordinary print at the size of the app's own text.
-const READING_WIDTH = 860;
-const MAX_STRIP_HEIGHT = 96;
-/** Roughly where along a line each field is printed. */
-const PLACES: Record<Doubt["field"], number> = { name: 0, value: 0.5, date: 0.5, unit: 0.8, range: 1 };
+// Heights of print on screen, in points.
+const LEGIBLE = 12;
+const MAGNIFIED = 17;
+const MIN_STRIP = 44;
+const MAX_STRIP = 104;
 
 interface StripProps {
   page: Picture;
   line: Box;
+  /** The part of the line to frame. */
+  mark: Box;
   width: number;
-  context: number;
   label: string;
   onPress: () => void;
 }
 
-function Strip({ page, line, width, context, label, onPress }: StripProps) {
+function Strip({ page, line, mark, width, label, onPress }: StripProps) {
   const scale = lineScale(line, page, width);
-  const room = { width, height: Math.min(MAX_STRIP_HEIGHT, line.height * page.height * scale + 2 * context) };
+  const room = { width, height: Math.min(MAX_STRIP, Math.max(MIN_STRIP, mark.height * page.height * scale + 20)) };
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      className="overflow-hidden bg-paper active:opacity-80"
+      className="overflow-hidden rounded-lg bg-paper active:opacity-80"
       style={room}
     >
-      <PlacedPage page={page} line={line} view={centredOn(line, scale, page, room)} />
+      <PlacedPage
+        page={page}
+        line={mark}
+        variant="strip"
+        view={centredOn({ ...line, y: mark.y, height: mark.height }, scale, page, room)}
+      />
     </Pressable>
   );
 }
 
+/** How far along its line a field is printed. Only the value's place is known; unit and range follow it. */
+function placeOf(field: Doubt["field"], line: LineBox) {
+  const value = line.value ? (line.value.x + line.value.width / 2 - line.x) / line.width : 0.5;
+  return { name: 0, value, date: value, unit: (value + 1) / 2, range: 1 }[field];
+}
+
 interface LineCropProps {
   page: Picture;
-  line: Box;
+  line: LineBox;
   /** The field to bring under the magnifier. */
   field: Doubt["field"];
   onPress: () => void;
@@ -50,38 +62,30 @@ export function LineCrop({ page, line, field, onPress }: LineCropProps) {
   const [room, onLayout] = useSize();
   const magnifier = useRef<ScrollView>(null);
   const width = room?.width ?? 0;
-  const magnified = line.width * READING_WIDTH;
-  const aim = () =>
-    magnifier.current?.scrollTo({ x: Math.max(0, magnified * PLACES[field] - width / 2), animated: false });
-  useEffect(aim, [field, line, magnified, width]);
+  const print = (line.value ?? line).height * page.height * lineScale(line, page, width);
+  const magnified = width * Math.min(3, MAGNIFIED / print);
+  const x = Math.max(0, magnified * placeOf(field, line) - width / 2);
+  const aim = () => void magnifier.current?.scrollTo({ x, animated: false });
+  useEffect(aim, [x]);
 
+  const strip = { page, line, onPress };
   return (
-    <View onLayout={onLayout} className="min-h-touch gap-0.5 overflow-hidden rounded-xl">
-      {width > 0 && (
-        <Strip
-          page={page}
-          line={line}
-          width={width}
-          context={14}
-          label="Show this line on its page"
-          onPress={onPress}
-        />
-      )}
-      {width > 0 && magnified > width * 1.25 && (
+    <View onLayout={onLayout} className="min-h-touch gap-1">
+      {width > 0 && <Strip {...strip} mark={line} width={width} label="Show this line on its page" />}
+      {width > 0 && print < LEGIBLE && (
         <ScrollView
           ref={magnifier}
           horizontal
+          className="rounded-lg"
           showsHorizontalScrollIndicator={false}
           onContentSizeChange={aim}
           keyboardShouldPersistTaps="always"
         >
           <Strip
-            page={page}
-            line={line}
+            {...strip}
+            mark={(field === "value" && line.value) || line}
             width={magnified}
-            context={15}
             label="The same line, magnified"
-            onPress={onPress}
           />
         </ScrollView>
       )}

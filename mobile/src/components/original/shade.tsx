@@ -3,11 +3,14 @@ import { View } from "react-native";
 
 const VARIANTS = {
   crop: { shade: "bg-page/70", frame: "border-2 border-accent" },
-  line: { shade: "bg-page/25", frame: "rounded border-2 border-deep" },
+  line: { shade: "", frame: "rounded border-2 border-deep bg-accent/15" },
+  strip: { shade: "bg-paper/60", frame: "rounded border border-deep bg-accent/10" },
 };
 
-/** Frames a part of the picture under it, given in pixels, and dims the rest. */
-export function Shade({ around, variant }: { around: Box; variant: keyof typeof VARIANTS }) {
+export type ShadeVariant = keyof typeof VARIANTS;
+
+/** Frames a part of the picture under it, given in pixels, and veils the rest. */
+export function Shade({ around, variant }: { around: Box; variant: ShadeVariant }) {
   const { shade, frame } = VARIANTS[variant];
   const { x, y, width, height } = around;
   const sides = [

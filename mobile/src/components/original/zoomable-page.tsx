@@ -45,7 +45,7 @@ export function ZoomablePage({ page, room, label, line }: ZoomablePageProps) {
     <>
       <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={label} collapsable={false} className="absolute inset-0 overflow-hidden">
-          <PlacedPage page={page} view={view} line={line} />
+          <PlacedPage page={page} view={view} line={line} variant="line" />
         </View>
       </GestureDetector>
       <View className="absolute bottom-2 right-2 flex-row rounded-full border border-edge bg-page/90">

@@ -1,4 +1,4 @@
-import { MAIN_DATE, type DateQuestion } from "@lab-tracker/core";
+import type { DateQuestion } from "@lab-tracker/core";
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui";
@@ -6,10 +6,10 @@ import { formatDate } from "@/lib/format";
 import { DateDialog } from "./date-dialog";
 import { Note } from "./row-notes";
 
-function wording({ key, printed, doubt }: DateQuestion) {
+function wording({ printed, doubt }: DateQuestion) {
   if (!printed) return "No date was found on the report. When was the sample taken?";
   if (doubt) return `${doubt} Which date is right?`;
-  return key === MAIN_DATE ? "The report has a date of its own. Which one should be used?" : "Which date is right?";
+  return "The report has its own date. Which one is right?";
 }
 
 interface DatePromptProps {

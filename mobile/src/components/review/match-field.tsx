@@ -38,7 +38,10 @@ function MatchPicker({ row, biomarkers, likely, onChoose, onClose }: MatchPicker
             key={biomarker.id}
             icon="pulse-outline"
             label={biomarker.name}
-            hint={joinFacts(biomarker.defaultUnit, likely.includes(biomarker) && "Similar name")}
+            hint={joinFacts(
+              biomarker.defaultUnit,
+              biomarker !== row.biomarker && likely.includes(biomarker) && "Similar name",
+            )}
             trailing={tick(biomarker === row.biomarker)}
             onPress={() => onChoose(biomarker)}
           />

@@ -5,11 +5,14 @@ import { formatMeasurement, formatRange, formatShortDate, formatValue, joinFacts
 import { DUPLICATE_LABELS, markedFields } from "./row-notes";
 
 /** "previous 90", or "later 90" for a report older than the whole history. Another unit is spelled out. */
-export function nearestText({ nearest, takenOn, measurement }: ReviewRow) {
+function nearestText({ nearest, takenOn, measurement }: ReviewRow) {
   if (!nearest) return undefined;
   const value = sameUnit(nearest.unit, measurement.unit) ? formatValue(nearest) : formatMeasurement(nearest);
   return `${nearest.takenOn < takenOn ? "previous" : "later"} ${value}`;
 }
+
+// The right half of a line drops below the left where large text leaves no room.
+const LINE = "flex-row flex-wrap items-center gap-x-3";
 
 interface RowSummaryProps {
   row: ReviewRow;
@@ -29,48 +32,50 @@ export function RowSummary({ row, onOpen, onInclude }: RowSummaryProps) {
   return (
     <View className="flex-row items-start pl-1">
       <Checkbox hideLabel label={`Include ${name}`} checked={include} onChange={onInclude} />
-      <Pressable role="button" onPress={() => onOpen()} className="flex-1 gap-1 py-2.5 pr-3 active:bg-pressed">
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <Pressable role="button" onPress={() => onOpen()} className="flex-1 gap-0.5 py-2.5 pr-3 active:bg-pressed">
+        <View className={LINE}>
           <Text tone={plain} className="shrink" {...mark("name")}>
             {name}
           </Text>
-          <Text variant="caption" className="ml-auto shrink text-right">
-            <Text variant="heading" tabular tone={plain} {...mark("value")}>
+          <View className="ml-auto shrink">
+            <Text variant={measurement.valueText ? "strong" : "heading"} tabular tone={plain} {...mark("value")}>
               {typed.value.trim() || "–"}
-            </Text>{" "}
+            </Text>
+          </View>
+        </View>
+        <View className={LINE}>
+          <Text variant="caption" className="shrink">
+            <Text variant="caption" {...mark("range")}>
+              {formatRange(measurement) || "No range"}
+            </Text>
+            {" · "}
+            <Text variant="caption" {...mark("date")}>
+              {formatShortDate(row.takenOn)}
+            </Text>
+          </Text>
+          <View className="ml-auto shrink">
             <Text variant="caption" {...mark("unit")}>
               {measurement.unit}
             </Text>
-          </Text>
-        </View>
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1 gap-0.5">
-            <Text variant="caption" tabular>
-              <Text variant="caption" {...mark("range")}>
-                {formatRange(measurement) || "No range"}
-              </Text>
-              {" · "}
-              <Text variant="caption" {...mark("date")}>
-                {formatShortDate(row.takenOn)}
-              </Text>
-            </Text>
-            <View className="flex-row items-center gap-1">
-              {biomarker ? (
-                <>
-                  <Icon name="link-outline" size={14} tone="quiet" />
-                  <Text variant="caption" tone="quiet" className="flex-1">
-                    {joinFacts(biomarker.name, nearestText(row))}
-                  </Text>
-                </>
-              ) : (
-                <Chip tone="accent" label="New biomarker" />
-              )}
-            </View>
           </View>
-          <StatusChip status={rangeStatus(measurement)} />
+        </View>
+        <View className={`${LINE} pt-1`}>
+          {biomarker ? (
+            <View className="min-w-32 flex-1 flex-row items-center gap-1">
+              <Icon name="link-outline" size={14} tone="quiet" />
+              <Text variant="caption" tone="quiet" className="flex-1">
+                {joinFacts(biomarker.name, nearestText(row))}
+              </Text>
+            </View>
+          ) : (
+            <Chip label="New biomarker" />
+          )}
+          <View className="ml-auto">
+            <StatusChip status={rangeStatus(measurement)} />
+          </View>
         </View>
         {duplicate && (
-          <View className="flex-row">
+          <View className="flex-row pt-1">
             <Chip icon="copy-outline" label={DUPLICATE_LABELS[duplicate]} />
           </View>
         )}

@@ -38,12 +38,12 @@ export function centredOn(line: Box, scale: number, page: Size, room: Size): Pag
   return { x: room.width / 2 - (x + width / 2) * scale, y: room.height / 2 - (y + height / 2) * scale, scale };
 }
 
-/** The line across the room's middle or, without one, the top of the page at full width. */
+/** The page at full width: its top, or the line across the room's middle. A line that is then small is zoomed to. */
 export function openingView(line: Box | undefined, page: Size, room: Size): PageView {
-  const view = line
-    ? centredOn(line, lineScale(line, page, room.width), page, room)
-    : { x: 0, y: 0, scale: room.width / page.width };
-  return settled(view, page, room);
+  const fullWidth = room.width / page.width;
+  if (!line) return settled({ x: 0, y: 0, scale: fullWidth }, page, room);
+  const scale = line.width > 0.65 ? fullWidth : lineScale(line, page, room.width);
+  return settled(centredOn(line, scale, page, room), page, room);
 }
 
 /** The frame around a line, in the room's points. */
