@@ -10,7 +10,7 @@ export interface ChartPoint {
   result: Result;
 }
 
-/** A stretch of the reference band. An open side reaches the chart's edge. */
+/** A stretch of the reference band. An open or far side reaches the chart's edge. */
 export interface BandStep {
   from: number;
   to: number;
@@ -26,8 +26,15 @@ export interface Chart {
   values: [number, number];
 }
 
+/** Spans the values and the bounds near them. A far bound would flatten the line, so only the nearest always shows. */
 function valueAxis(points: ChartPoint[]): [number, number] {
-  const shown = points.flatMap(({ value, result }) => [value, result.refLow ?? value, result.refHigh ?? value]);
+  const values = points.map(({ value }) => value);
+  const [lowest, highest] = [Math.min(...values), Math.max(...values)];
+  const distanceTo = (bound: number) => Math.max(lowest - bound, bound - highest, 0);
+  const bounds = points.flatMap(({ result }) => [result.refLow, result.refHigh]).filter((bound) => bound !== null);
+  const reach = Math.max(2 * (highest - lowest), Math.abs(highest), Math.min(...bounds.map(distanceTo)));
+
+  const shown = [lowest, highest, ...bounds.filter((bound) => distanceTo(bound) <= reach)];
   const [least, most] = [Math.min(...shown), Math.max(...shown)];
   const margin = (most - least || Math.abs(most) || 1) * 0.15;
   return [least >= 0 ? Math.max(0, least - margin) : least - margin, most + margin];
@@ -36,14 +43,15 @@ function valueAxis(points: ChartPoint[]): [number, number] {
 /** Each result's own range holds until halfway to its neighbours. */
 function bandOf(points: ChartPoint[], [start, end]: Chart["times"], [floor, ceiling]: Chart["values"]) {
   const band: BandStep[] = [];
+  const onAxis = (bound: number) => Math.min(Math.max(bound, floor), ceiling);
   points.forEach(({ time, result: { refLow, refHigh } }, index) => {
     if (refLow === null && refHigh === null) return;
     const [before, after] = [points[index - 1], points[index + 1]];
     const step = {
       from: before ? (before.time + time) / 2 : start,
       to: after ? (time + after.time) / 2 : end,
-      low: refLow ?? floor,
-      high: refHigh ?? ceiling,
+      low: onAxis(refLow ?? floor),
+      high: onAxis(refHigh ?? ceiling),
     };
     const last = band.at(-1);
     if (last?.to === step.from && last.low === step.low && last.high === step.high) last.to = step.to;

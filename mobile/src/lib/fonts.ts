@@ -1,11 +1,12 @@
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
-import { fonts } from "./tokens";
+import { fonts, ICON_FONT } from "./tokens";
 
 /** What `useFonts` loads. */
 export const fontFiles = {
   [fonts.regular]: Inter_400Regular,
   [fonts.strong]: Inter_600SemiBold,
   [fonts.heavy]: Inter_700Bold,
+  [ICON_FONT]: require("../../assets/fonts/ionicons.ttf"),
 };

@@ -35,7 +35,9 @@ export function formatValue({ value, valueText }: Pick<Measurement, "value" | "v
   return value === null ? (valueText ?? "") : formatDecimal(value);
 }
 
-export const withUnit = (text: string, unit: string | null) => (unit ? `${text} ${unit}` : text);
+/** A power of ten gets a times sign, or "6.4 10^3/uL" would read as one number. */
+export const formatUnit = (unit: string) => (/^10/.test(unit) ? `×${unit}` : unit);
+export const withUnit = (text: string, unit: string | null) => (unit ? `${text} ${formatUnit(unit)}` : text);
 export const formatMeasurement = (measurement: Measurement) => withUnit(formatValue(measurement), measurement.unit);
 
 /** "70–99", "≤ 200" or "≥ 40"; empty without a bound. */

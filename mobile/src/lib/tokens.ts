@@ -30,6 +30,8 @@ export const fonts = {
   heavy: "Inter_700Bold",
 } as const;
 
+export const ICON_FONT = "Ionicons";
+
 export const typeScale = {
   hero: { size: 48, line: 56, spacing: -1.4 },
   title: { size: 24, line: 30, spacing: -0.5 },

@@ -2,7 +2,7 @@ import type { Biomarker, Result, Trend } from "@lab-tracker/core";
 import { router } from "expo-router";
 import { View } from "react-native";
 import { ListRow, StatusChip, Text } from "@/components/ui";
-import { formatRange, formatValue } from "@/lib/format";
+import { formatRange, formatUnit, formatValue } from "@/lib/format";
 import { TrendArrow } from "./trend-arrow";
 
 export type NamedResult = Result & { name: string };
@@ -27,7 +27,7 @@ export function ValueColumn({ result, trend }: { result: Result; trend?: Trend }
     <View className="max-w-[50%] items-end gap-1">
       <Text variant="strong" tabular className="text-right">
         {formatValue(result)}
-        {result.unit ? <Text variant="caption"> {result.unit}</Text> : null}
+        {result.unit ? <Text variant="caption"> {formatUnit(result.unit)}</Text> : null}
       </Text>
       <View className="flex-row items-center gap-1.5">
         {trend && <TrendArrow trend={trend} />}

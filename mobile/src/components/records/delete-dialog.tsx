@@ -28,7 +28,7 @@ export function DeleteDialog({ onDelete, typeAgain, children, ...dialog }: Delet
       {children}
       {typeAgain !== undefined && (
         <TextField
-          label={`Type ${typeAgain} to confirm`}
+          label={`Type “${typeAgain}” to confirm`}
           value={typed}
           onChangeText={setTyped}
           autoCapitalize="none"

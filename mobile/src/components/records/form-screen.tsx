@@ -1,6 +1,6 @@
 import { FormikProvider, type FormikValues } from "formik";
 import { useState, type ReactNode } from "react";
-import { Button, FormRefusal, LeaveGuard, Screen } from "@/components/ui";
+import { Button, FormRefusal, LeaveGuard, Screen, Text } from "@/components/ui";
 import type { useForm } from "@/hooks/use-form";
 
 interface FormScreenProps<Values extends FormikValues> {
@@ -31,6 +31,12 @@ export function FormScreen<Values extends FormikValues>({
         footer={
           <>
             <FormRefusal />
+            {/* The field at fault may have scrolled out of view. */}
+            {form.submitCount > 0 && !form.isValid && !form.status && (
+              <Text variant="caption" tone="danger" className="text-center">
+                Not saved yet. Check the fields marked above.
+              </Text>
+            )}
             {beforeSave}
             <Button label="Save" busy={busy} onPress={form.handleSubmit} />
           </>

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { View } from "react-native";
 import { Chip, IconButton, ListRow } from "@/components/ui";
 import { useNow } from "@/hooks/use-now";
-import { formatMoment, joinFacts } from "@/lib/format";
+import { formatMoment } from "@/lib/format";
 import { CATEGORY_LABELS, REPEAT_LABELS } from "@/lib/labels";
 
 function repeatText({ repeat, repeatMonths }: Reminder) {
@@ -22,6 +22,7 @@ export function ReminderRow({ reminder, onToggle }: ReminderRowProps) {
   const { id, title, category, dueAt, completedAt } = reminder;
   const overdue = isOverdue(reminder, useNow());
   const done = completedAt !== null;
+  const repeats = !done && repeatText(reminder);
   const chip = overdue ? (
     <Chip label="Overdue" tone="high" />
   ) : (
@@ -33,7 +34,7 @@ export function ReminderRow({ reminder, onToggle }: ReminderRowProps) {
       icon={CATEGORY_LABELS[category].icon}
       label={title}
       tone={done ? "secondary" : "primary"}
-      hint={joinFacts(formatMoment(dueAt), !done && repeatText(reminder))}
+      hint={formatMoment(dueAt)}
       onPress={() => router.push(`/reminder/${id}`)}
       action={
         onToggle && (
@@ -46,7 +47,12 @@ export function ReminderRow({ reminder, onToggle }: ReminderRowProps) {
         )
       }
     >
-      {chip && <View className="flex-row pt-1">{chip}</View>}
+      {(chip || repeats) && (
+        <View className="flex-row flex-wrap gap-1.5 pt-1">
+          {chip}
+          {repeats && <Chip icon="repeat-outline" label={repeats} />}
+        </View>
+      )}
     </ListRow>
   );
 }

@@ -1,8 +1,9 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
-import { View } from "react-native";
-import { colors, type ColorName } from "@/lib/tokens";
+import { Text, View } from "react-native";
+import { colors, ICON_FONT, type ColorName } from "@/lib/tokens";
+import glyphs from "../../../assets/fonts/ionicons.json";
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** Every outline icon, and the solid ones that scripts/subset-fonts.mjs found in use. */
+export type IconName = keyof typeof glyphs;
 
 interface IconProps {
   name: IconName;
@@ -12,7 +13,16 @@ interface IconProps {
 
 /** A decorative Ionicon. The words beside it, or its button's label, carry the meaning. */
 export function Icon({ name, size = 20, tone = "secondary" }: IconProps) {
-  return <Ionicons name={name} size={size} color={colors[tone]} aria-hidden />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      className="select-none"
+      style={{ fontFamily: ICON_FONT, fontSize: size, color: colors[tone] }}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }
 
 /** An icon on a round ground, as list rows and empty states have. */
