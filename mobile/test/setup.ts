@@ -1,7 +1,6 @@
 import "react-native-gesture-handler/jestSetup";
 import { cleanup, configure } from "@testing-library/react-native";
 import axios from "axios";
-import { installFormDataPatch } from "expo/src/winter/FormData";
 import { File, Paths } from "expo-file-system";
 import NativeFormData from "react-native/Libraries/Network/FormData";
 import { storage } from "@/lib/device/storage";
@@ -67,7 +66,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
-globalThis.FormData = installFormDataPatch(NativeFormData);
+globalThis.FormData = jest.requireActual("expo/src/winter/FormData").installFormDataPatch(NativeFormData);
 axios.defaults.adapter = server.adapter;
 File.downloadFileAsync = server.download;
 configure({ asyncUtilTimeout: 20_000 });
