@@ -14,6 +14,7 @@ function findPackage(folder: string): { root: string; version: string } {
 const { root, version } = findPackage(dirname(fileURLToPath(import.meta.url)));
 
 export const VERSION = version;
+export const PACKAGE_DIR = root;
 export const MIGRATIONS_DIR = join(root, "server", "migrations");
 export const SAMPLES_DIR = join(root, "samples");
 export const WEB_BUILD_DIR = join(root, "mobile", "dist");

@@ -27,8 +27,8 @@ const url = (...schemes: string[]) =>
   );
 
 const list = (item: StringSchema) =>
-  array(item.defined())
-    .transform((_, text: string) => text.toLowerCase().match(/[^\s,;]+/g) ?? [])
+  array(item.required("lists nothing"))
+    .transform((_, text: string) => text.toLowerCase().match(/[^\s,;]+/g) ?? [""])
     .default([]);
 
 const neededWith = (other: string, field = string()) =>

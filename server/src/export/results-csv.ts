@@ -21,7 +21,12 @@ const HEADINGS = [
 const NOT_KEPT_AS_TEXT = /^\s*[=+\-@＝＋－＠]|^[\t\r]|^\d+\s*[-:/.]\s*\d+([-:/.]\d+)?$/;
 
 // csv-stringify's own escaping would also mark negative numbers.
-const text = (value?: string | null) => (value && NOT_KEPT_AS_TEXT.test(value) ? `'${value}` : value);
+function text(value?: string | null) {
+  // Where a spreadsheet splits lines at semicolons, what follows one starts a cell of its own.
+  const guarded = value?.replace(/(?<=[;\t\r\n])(?=[ "]*[=+\-@])/g, "'");
+  return guarded && NOT_KEPT_AS_TEXT.test(guarded) ? `'${guarded}` : guarded;
+}
+
 const number = (value: number | null) => (value === null ? null : formatNumber(value));
 
 const byId = <R extends { id: string }>(records: R[]) => new Map(records.map((record) => [record.id, record]));
@@ -49,6 +54,5 @@ export function resultsCsv(records: Records) {
   });
   const { compare } = new Intl.Collator("en");
   lines.sort((a, b) => [0, 1, 2].reduce((order, cell) => order || compare(a[cell] ?? "", b[cell] ?? ""), 0));
-  // Where a semicolon or a tab separates cells, an unquoted one would start a new cell, which could be a formula.
   return stringify([HEADINGS, ...lines], { bom: true, record_delimiter: "windows", quoted_match: /[;\t\r\n]/ });
 }

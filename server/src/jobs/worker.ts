@@ -22,8 +22,8 @@ export function startWorker(queue: JobQueue, name: QueueName, handle: Handler, l
   };
 
   async function run(job: Job) {
-    const { signal } = (running = new AbortController());
-    const controller = running;
+    const controller = (running = new AbortController());
+    const { signal } = controller;
     const renew = () =>
       queue.renew(job).then(
         (isOurs) => isOurs || controller.abort(),
@@ -33,6 +33,7 @@ export function startWorker(queue: JobQueue, name: QueueName, handle: Handler, l
     queue.events.on("cancelled", renew);
     try {
       if (stopped) controller.abort();
+      log.info({ queue: name, job: job.id }, "Job started");
       await handle(job, signal);
       await queue.finish(job);
       log.info({ queue: name, job: job.id }, "Job finished");

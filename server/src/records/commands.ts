@@ -10,7 +10,6 @@ import { sql } from "drizzle-orm";
 import { idList, insertAll, isAmong } from "../db/bulk";
 import type { OwnerScope } from "../db/owners";
 import { tombstones } from "../db/schema";
-import { ApiError } from "../errors";
 import { giveBackReadings } from "../readings/quota";
 import type { Services } from "../services";
 import { deletedAmong } from "./queries";
@@ -38,15 +37,16 @@ async function withTombstones(scope: OwnerScope, decide: (context: CommandContex
   const gone = new Set<string>();
   for (;;) {
     const asked = new Set<string>();
-    const wasDeleted = (id: string) => gone.has(id) || !asked.add(id);
+    const wasDeleted = (id: string) => {
+      if (!gone.has(id)) asked.add(id);
+      return gone.has(id);
+    };
     const outcome = changesOrRefusal(() => decide({ now: scope.now.toISOString(), wasDeleted }));
     const found = await deletedAmong(scope, [...asked]);
     for (const id of found) gone.add(id);
     if (found.length > 0) continue;
-    if (!(outcome instanceof Refusal)) return outcome;
-    throw outcome.code === "not_found" && asked.size === 0 && gone.size > 0
-      ? new ApiError(410, "deleted", outcome.message)
-      : outcome;
+    if (outcome instanceof Refusal) throw outcome;
+    return outcome;
   }
 }
 
