@@ -1,10 +1,10 @@
 import { clamp, sum, type Point, type Size } from "../geometry";
-import type { Pixels } from "../picture/pixels";
 import { loadModels } from "./models";
+import type { Patch } from "./sample";
 
 const TEXT_PROBABILITY = 0.3;
 /** The detector marks the middle of a line of text. This is the font size over that mark's thickness. */
-const SIZE_PER_THICKNESS = +(process.env.SPT ?? 1.9);
+const SIZE_PER_THICKNESS = 1.9;
 
 /** A run of text that the detector found. */
 export interface Trace {
@@ -94,12 +94,9 @@ function traceOf(mark: Point[], angle: number, pixelSize: number): Trace {
 }
 
 /** Finds the text in `view`, and gives it in the picture that `place` maps the view's pixels to. */
-export async function detect(view: Pixels, place: (point: Point) => Point) {
+export async function detect(view: Patch, place: (point: Point) => Point) {
   const { detector } = await loadModels();
-  const plane = new Float32Array(view.data.length);
-  // The detector was trained on ImageNet's mean and spread.
-  for (let at = 0; at < plane.length; at++) plane[at] = (view.data[at]! / 255 - 0.45) / 0.226;
-  const marks = connectedMarks(await detector(plane, view), view.width).map((mark) => mark.map(place));
+  const marks = connectedMarks(await detector(view.data, view), view.width).map((mark) => mark.map(place));
   const [zero, right, down] = [place({ x: 0, y: 0 }), place({ x: 1, y: 0 }), place({ x: 0, y: 1 })];
   const pixelSize = Math.sqrt(
     Math.abs((right.x - zero.x) * (down.y - zero.y) - (right.y - zero.y) * (down.x - zero.x)),
@@ -107,7 +104,7 @@ export async function detect(view: Pixels, place: (point: Point) => Point) {
   const axes = marks.map(axisOf);
   const angle = commonAxis(axes);
   const traces = marks
-    .filter((_, index) => axes[index]!.stretch < 2.5 || Math.abs(Math.cos(axes[index]!.angle - angle)) > 0.94)
+    .filter((_, index) => axes[index]!.stretch < 2.5 || Math.abs(Math.cos(axes[index]!.angle - angle)) > 0.97)
     .map((mark) => traceOf(mark, angle, pixelSize));
   return { traces, angle, pixelSize };
 }

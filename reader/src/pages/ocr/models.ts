@@ -9,7 +9,24 @@ import { Network } from "./onnx-file";
 import { freeStripHeight, keepClasses, simplify } from "./simplify";
 
 /** What reports in the Latin alphabet print. The rest of the recogniser's 6,623 characters could only be misreadings. */
-const PRINTABLE = /^[ -~°±²·×ÉËÓÜàáäèéìíòó÷úüαβμ—’↑↓≤≥]$/;
+const PRINTABLE = /^[ -~°±²×ÉËÓÜàáäèéìíòóúüαβμ↑↓≤≥]$/;
+/** It knows Chinese twins of some signs, and shares its belief between the two. */
+const TWINS: Record<string, string> = {
+  一: "-",
+  "—": "-",
+  "─": "-",
+  "。": ".",
+  "·": ".",
+  "、": ",",
+  "’": "'",
+  Λ: "^",
+  "∧": "^",
+  "〈": "<",
+  "〉": ">",
+  "∶": ":",
+};
+const plain = (character: string) =>
+  TWINS[character] ?? (/[！-～]/.test(character) ? character.normalize("NFKC") : character);
 
 /** Takes one grey plane, from -1 for black to 1 for white. */
 export type Model = (plane: Float32Array, size: Size) => Promise<Float32Array>;
@@ -20,7 +37,7 @@ const modelFile = (path: string) =>
 async function start(network: Network): Promise<Model> {
   const runtime = await import("#onnxruntime");
   const session = await runtime.InferenceSession.create(network.encode(), {
-    intraOpNumThreads: +(process.env.TH ?? Math.min(2, availableParallelism())),
+    intraOpNumThreads: Math.min(2, availableParallelism()),
     logSeverityLevel: 3,
     // Each size of input is seen about once, so a memory plan for it would only pile up.
     enableMemPattern: false,
@@ -48,7 +65,9 @@ async function load() {
       .split(/\r?\n/),
     " ",
   ];
-  const classes = characters.flatMap((character, index) => (index === 0 || PRINTABLE.test(character) ? [index] : []));
+  const classes = characters.flatMap((character, index) =>
+    index === 0 || PRINTABLE.test(plain(character)) ? [index] : [],
+  );
   simplify(detector);
   simplify(recogniser);
   keepClasses(recogniser, classes);
@@ -56,7 +75,8 @@ async function load() {
   return {
     detector: await start(detector),
     recogniser: await start(recogniser),
-    alphabet: classes.map((index) => characters[index]!),
+    /** The character of each of the recogniser's outputs. Several may have the same one. */
+    alphabet: classes.map((index) => plain(characters[index]!)),
   };
 }
 

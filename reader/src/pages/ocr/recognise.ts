@@ -1,9 +1,15 @@
+import { clamp } from "../geometry";
 import type { Piece } from "./ink";
 import { loadModels } from "./models";
-import { sample, type Sheet } from "./sample";
+import { sample, type Patch, type Sheet } from "./sample";
 
 /** The recogniser gives one guess for every 8 pixels of a strip. */
 const STEP = 8;
+const PADDING = 20;
+/** Tones on the recogniser's scale of -1 to 1. A harder contrast erases decimal points. */
+const PAPER = 0.7;
+const INK = -0.4;
+const SHARPENING = 0.7;
 
 /** How a piece is shown to the recogniser. */
 export interface Look {
@@ -13,12 +19,10 @@ export interface Look {
   wide: number;
 }
 
-const look = (s: string) => {
-  const [height, tall, wide] = s.split(",").map(Number) as [number, number, number];
-  return { height, tall, wide };
-};
-export const QUICK: Look = look(process.env.QUICK ?? "48,36,30");
-export const CAREFUL: Look = look(process.env.CAREFUL ?? "48,36,42");
+/** Less than half the work of the careful look, and as good on sharp print. */
+export const QUICK: Look = { height: 32, tall: 26, wide: 30 };
+/** The height that the recogniser was trained on, stretched so that a decimal point gets a guess of its own. */
+export const CAREFUL: Look = { height: 48, tall: 36, wide: 44 };
 
 export interface Character {
   text: string;
@@ -27,45 +31,65 @@ export interface Character {
   confidence: number;
 }
 
-export const stats = { px: 0, ms: 0, calls: 0 };
-export async function recognise(sheet: Sheet, piece: Piece, { height, tall, wide }: Look) {
-  const { recogniser, alphabet } = await loadModels();
-  const { size, baseline, paper, ink } = piece;
+/** Dark on light at one contrast, whatever the paper and the ink, with the piece's surroundings blanked. */
+function strip(sheet: Sheet, { left, right, baseline, size, paper, ink }: Piece, { height, tall, wide }: Look) {
   const pixel = size / wide;
-  const inkWidth = (piece.right - piece.left) / pixel;
-  const width = Math.max(3, Math.ceil((inkWidth + +(process.env.PAD ?? 12)) / STEP)) * STEP;
-  const left = piece.left - ((width - inkWidth) / 2) * pixel;
-  const [middle, half] = [baseline - +(process.env.MID ?? 0.3) * size, (height / tall / 2) * size];
-  const { data } = sample(
-    sheet,
-    { left, right: left + width * pixel, top: middle - half, bottom: middle + half },
-    { width, height },
-  );
-  // Beyond the piece's own ink there may be a ruled line or a neighbour.
-  const blank = Math.floor((width - inkWidth) / 2 - 0.08 * wide);
-  const [W, K] = [+(process.env.W ?? 0.8), +(process.env.K ?? 1.4)];
-  for (let at = 0; at < data.length; at++) {
-    const column = at % width;
-    const darkness = column < blank || column >= width - blank ? 0 : (paper - data[at]!) / (paper - ink);
-    data[at] = Math.max(-1, Math.min(1, W - K * darkness));
+  const inkWidth = (right - left) / pixel;
+  const width = Math.max(3, Math.ceil((inkWidth + PADDING) / STEP)) * STEP;
+  const lead = (width - inkWidth) / 2;
+  const start = left - lead * pixel;
+  const [middle, half] = [baseline - 0.3 * size, (height / tall / 2) * size];
+  const area = { left: start, right: start + width * pixel, top: middle - half, bottom: middle + half };
+  const seen = sample(sheet, area, { width, height }).data;
+  const [first, last] = [Math.max(0, Math.floor(lead - 0.2 * wide)), Math.min(width, lead + inkWidth + 0.2 * wide)];
+  const reach = Math.round(0.07 * wide);
+  const data = new Float32Array(seen.length).fill(PAPER);
+  for (let row = 0; row < height; row++) {
+    for (let column = first, at = row * width + first; column < last; column++, at++) {
+      const beside = (seen[at - Math.min(reach, column)]! + seen[at + Math.min(reach, width - 1 - column)]!) / 2;
+      const sharpened = seen[at]! + SHARPENING * (seen[at]! - beside);
+      data[at] = clamp(PAPER + ((INK - PAPER) * (paper - sharpened)) / (paper - ink), -1, 1);
+    }
   }
-  const t0 = performance.now();
-  const guesses = await recogniser(data, { width, height });
-  stats.ms += performance.now() - t0;
-  stats.px += (width * height) / 48;
-  stats.calls++;
+  return { patch: { data, width, height } satisfies Patch, start, stride: STEP * pixel };
+}
 
+function bestGuess(odds: Float32Array, alphabet: string[], weigh: (text: string) => number) {
+  const likely = new Map<string, number>();
+  odds.forEach(
+    (chance, index) => chance > 0.005 && likely.set(alphabet[index]!, (likely.get(alphabet[index]!) ?? 0) + chance),
+  );
+  let best = { text: "", confidence: 0 };
+  for (const [text, confidence] of likely)
+    if (confidence * weigh(text) > best.confidence * weigh(best.text)) best = { text, confidence };
+  return best;
+}
+
+/** The recogniser drops thin characters and spaces far more often than it invents them, so "nothing here" counts for less. */
+const againstSilence = (text: string) => (text === "" ? 0.25 : text === " " ? 2 : 1);
+
+export async function recognise(sheet: Sheet, piece: Piece, look: Look) {
+  const { recogniser, alphabet: letters } = await loadModels();
+  const { patch, start, stride } = strip(sheet, piece, look);
+  const guesses = await recogniser(patch.data, patch);
+  const stepAt = (step: number) => guesses.subarray(step * alphabet.length, (step + 1) * alphabet.length);
+  // With no neighbours to go by, it takes 0 and 1 for letters. In a report, a lone one is a digit.
+  const isLone = piece.right - piece.left < 0.62 * piece.size;
+  const alphabet = isLone ? letters.map((letter) => letter.replace(/[Oo]/, "0")) : letters;
+  const plain = Array.from({ length: guesses.length / alphabet.length }, (_, step) =>
+    bestGuess(stepAt(step), alphabet, (text) => (isLone && /\d/.test(text) ? 8 : 1)),
+  );
   const characters: Character[] = [];
-  let previous = 0;
-  for (let step = 0; step < guesses.length / alphabet.length; step++) {
-    const odds = guesses.subarray(step * alphabet.length, (step + 1) * alphabet.length);
-    let best = 0;
-    for (let index = 1; index < odds.length; index++) if (odds[index]! > odds[best]!) best = index;
-    const [x, confidence] = [left + (step + 0.5) * STEP * pixel, odds[best]!];
-    if (best !== 0 && best !== previous) characters.push({ text: alphabet[best]!, x, confidence });
-    else if (best !== 0 && confidence > characters.at(-1)!.confidence)
-      Object.assign(characters.at(-1)!, { x, confidence });
-    previous = best;
-  }
+  let previous = "";
+  plain.forEach((first, step) => {
+    const second = first.text ? first : bestGuess(stepAt(step), alphabet, againstSilence);
+    // A silence between two like characters is what makes them two.
+    const guess = second.text === previous || second.text === plain[step + 1]?.text ? first : second;
+    const character = { ...guess, x: start + (step + 0.5) * stride };
+    if (guess.text && guess.text !== previous) characters.push(character);
+    else if (guess.text && guess.confidence > characters.at(-1)!.confidence)
+      characters[characters.length - 1] = character;
+    previous = guess.text;
+  });
   return characters;
 }

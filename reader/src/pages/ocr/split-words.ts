@@ -1,52 +1,72 @@
+import { median } from "../geometry";
 import type { Piece } from "./ink";
 import type { Character } from "./recognise";
 
-export interface Span {
+/** A word in the frame. */
+export interface Span extends Pick<Piece, "left" | "right" | "baseline" | "size"> {
   text: string;
-  left: number;
-  right: number;
   confidence: number;
+  secondRead?: string;
 }
 
-/** The widest blank between two characters' centres. */
-function gapBetween({ strokes }: Piece, from: number, to: number) {
-  let widest = { left: (from + to) / 2, right: (from + to) / 2 };
+/** Characters with wide blanks of their own at the sides. */
+const NARROW = /[1.,:;il()/|I'-]/g;
+
+/** Shapes that print alike, settled by their neighbours. */
+const respelled = (text: string) =>
+  text
+    .replace(/(?<=\p{L}\/d?)[I1|/](?=\)?$)/u, "l")
+    .replace(/(?<=\p{Ll}l)I|(?<=\p{Ll})I(?=\p{Ll})/gu, "l")
+    .replace(/%6$/, "%")
+    .replace(/(?<!\d)10~(?=\d{1,2}\/)/, "10^");
+
+/** The blank nearest to where each character gives way to the next, or a point where their ink touches. */
+function gapsBetween({ strokes }: Piece, characters: Character[]) {
+  const gaps = characters.map(({ x }, index) => {
+    const between = (x + (characters[index - 1]?.x ?? x)) / 2;
+    return { left: between, right: between };
+  });
   for (let index = 1; index < strokes.length; index++) {
     const [left, right] = [strokes[index - 1]!.right, strokes[index]!.left];
-    const centre = (left + right) / 2;
-    if (centre > from && centre <= to && right - left > widest.right - widest.left) widest = { left, right };
+    const after = characters.findIndex(({ x }) => x >= (left + right) / 2);
+    if (after > 0 && right - left > gaps[after]!.right - gaps[after]!.left) gaps[after] = { left, right };
   }
-  return widest;
+  return gaps;
 }
 
-export const log: unknown[] = [];
-export function splitWords(piece: Piece, characters: Character[]): Span[] {
+/** The least blank, in font sizes, that parts two words, given whether the recogniser saw a space there. */
+function leastSpace(pair: string, spaced: boolean, usualGap: number) {
+  if (/^[\d.,:]{2}$/.test(pair)) return spaced ? usualGap + (/^\d\d$/.test(pair) ? 0.12 : 0.2) : usualGap + 0.42;
+  if (spaced) return 0.08;
+  return usualGap + 0.16 + 0.07 * (pair.match(NARROW)?.length ?? 0);
+}
+
+/** The recogniser drops many spaces and adds a few, so the ink has the last word on where words part. */
+export function splitWords(piece: Piece, read: Character[]): Span[] {
+  const { baseline, size } = piece;
+  const characters = read.filter(({ text }) => text !== " ");
+  const gaps = gapsBetween(piece, characters);
+  const widths = gaps.map(({ left, right }) => (right - left) / size);
+  const usualGap = widths.length > 4 ? Math.min(0.25, median(widths.slice(1))) : 0.12;
   const words: Span[] = [];
-  let previous: Character | undefined;
-  let spaced = false;
-  for (const character of characters) {
-    if (character.text === " ") {
-      spaced = true;
-      continue;
-    }
+  characters.forEach((character, index) => {
+    const { text, confidence } = character;
     const word = words.at(-1);
-    const gap = previous && gapBetween(piece, previous.x, character.x);
-    const width = gap ? (gap.right - gap.left) / piece.size : 0;
-    const numeric = previous && /^[\d.,:]{2}$/.test(previous.text + character.text);
-    const narrow = previous && /[1.,:;il()/|I-]/.test(previous.text + character.text);
-    if (word && (spaced ? width < (numeric ? 0.3 : 0.1) : width < (numeric ? 0.6 : narrow ? 0.42 : 0.28))) {
-      word.text += character.text;
-      word.confidence = Math.min(word.confidence, character.confidence);
+    const spaced = read[read.indexOf(character) - 1]?.text === " ";
+    if (word && widths[index]! < leastSpace(word.text.at(-1) + text, spaced, usualGap)) {
+      word.text += text;
+      word.confidence = Math.min(word.confidence, confidence);
     } else {
-      if (word) word.right = gap!.left;
+      if (word) word.right = gaps[index]!.left;
       words.push({
-        text: character.text,
-        left: gap?.right ?? piece.left,
+        text,
+        left: word ? gaps[index]!.right : piece.left,
         right: piece.right,
-        confidence: character.confidence,
+        baseline,
+        size,
+        confidence,
       });
     }
-    [previous, spaced] = [character, false];
-  }
-  return words;
+  });
+  return words.map((word) => ({ ...word, text: respelled(word.text) }));
 }

@@ -5,6 +5,8 @@ import { drawnContent, type PdfPage } from "./page";
 import { wordsOf } from "./words";
 
 const BANDS = 60;
+/** A picture with this many words printed over it is the report's background. A stamp on a scan has fewer. */
+const WORDS_ON_STATIONERY = 100;
 const UNMAPPED = /[\p{Cc}\p{Co}\p{Cn}\ufffd]/u;
 const VOWEL = /[aeiouy]/;
 
@@ -39,7 +41,9 @@ function bandsUnder(areas: Rectangle[], { height }: Size) {
 /** Whether so much of the page is pictures with no text on them that results may be among them. */
 function hasBarePictures(pictures: Rectangle[], words: Word[], frame: Size) {
   const written = bandsUnder(words, frame);
-  const wide = pictures.filter(({ left, right }) => right - left > 0.3 * frame.width);
+  const isStationery = ({ top, bottom }: Rectangle) =>
+    words.filter((word) => word.top > top && word.bottom < bottom).length >= WORDS_ON_STATIONERY;
+  const wide = pictures.filter((picture) => picture.right - picture.left > 0.3 * frame.width && !isStationery(picture));
   const bare = [...bandsUnder(wide, frame)].filter((band) => !written.has(band)).length;
   return bare >= BANDS / 8 && bare > 0.6 * written.size;
 }

@@ -46,18 +46,30 @@ export async function openPicture(file: Uint8Array): Promise<Picture> {
   return pictureOf({ data: new Uint8Array(data.buffer), width, height });
 }
 
-async function greyOf(pipeline: Sharp): Promise<Pixels> {
-  const grey = pipeline.flatten({ background: "white" }).greyscale().raw();
-  const { data, info } = await grey.toBuffer({ resolveWithObject: true }).catch(asDamaged);
-  return { data, width: info.width, height: info.height };
+async function resizedGrey(picture: Picture, { width, height }: Size): Promise<Pixels> {
+  const pipeline = picture.pipeline().resize(width, height, { fit: "fill" }).flatten({ background: "white" });
+  const rgb = await pipeline.toColourspace("srgb").raw().toBuffer().catch(asDamaged);
+  // sharp's own greyscale goes through linear light, which takes three times as long as decoding does.
+  const data = new Uint8Array(width * height);
+  for (let at = 0, from = 0; at < data.length; at++, from += 3) {
+    data[at] = (77 * rgb[from]! + 150 * rgb[from + 1]! + 29 * rgb[from + 2]!) >> 8;
+  }
+  return { data, width, height };
 }
 
-export const resizedGrey = (picture: Picture, { width, height }: Size) =>
-  greyOf(picture.pipeline().resize(width, height, { fit: "fill" }));
+export async function resized(grey: Pixels, { width, height }: Size): Promise<Pixels> {
+  const data = await pictureOf(grey)
+    .pipeline()
+    .resize(width, height, { fit: "fill" })
+    .toColourspace("b-w")
+    .raw()
+    .toBuffer();
+  return { data, width, height };
+}
 
 export function workingGrey(picture: Picture) {
   const scale = Math.min(1, Math.sqrt(WORKING_PIXELS / (picture.width * picture.height)));
-  const scaled = (side: number) => Math.max(1, Math.round(side * scale));
+  const scaled = (side: number) => Math.max(2, Math.round(side * scale));
   return resizedGrey(picture, { width: scaled(picture.width), height: scaled(picture.height) });
 }
 

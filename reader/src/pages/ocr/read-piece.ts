@@ -1,0 +1,96 @@
+import { sum } from "../geometry";
+import { pieceOf, type Piece } from "./ink";
+import { restoreMarks } from "./marks";
+import { CAREFUL, QUICK, recognise, type Character, type Look } from "./recognise";
+import type { Sheet } from "./sample";
+import { splitWords, type Span } from "./split-words";
+import { readSuperscripts } from "./superscripts";
+
+/** One look's characters, as the recogniser gave them and with what the ink adds. */
+interface Attempt {
+  read: Character[];
+  characters: Character[];
+}
+
+const isWithin = ({ left, right }: Span, x: number, slack: number) => x > left - slack && x < right + slack;
+const textOf = (parts: { text: string }[]) =>
+  parts
+    .map(({ text }) => text)
+    .join("")
+    .replaceAll(" ", "");
+const isNumber = ({ text }: Span) => /^\W*\d|\d\d/.test(text);
+const numbersIn = (text: string) =>
+  text
+    .replaceAll(",", ".")
+    .match(/[<>≤≥]?\d+(\.\d+)*/g)
+    ?.join(" ");
+
+function sureness({ read }: Attempt) {
+  const printed = read.filter(({ text }) => text !== " ");
+  return sum(printed.map(({ confidence }) => confidence)) / Math.max(1, printed.length);
+}
+
+/** Whether a glance may have got the word wrong: the recogniser is unsure, or there is ink that no character accounts for. */
+function needsCare(word: Span, piece: Piece, { characters }: Attempt) {
+  const isShort = piece.right - piece.left < 4 * piece.size;
+  if (!isNumber(word) && !isShort) return word.confidence < 0.5;
+  const xs = characters.filter(({ text, x }) => text !== " " && isWithin(word, x, 0.15 * word.size)).map(({ x }) => x);
+  const unexplained = Math.max(Math.min(...xs) - word.left, word.right - Math.max(...xs));
+  return word.confidence < 0.85 || unexplained > 0.62 * word.size;
+}
+
+/** Notes on each number what else it was read as. A mark that only the ink showed is a disagreement too. */
+function withSecondReads(words: Span[], chosen: Attempt, other: Attempt) {
+  const differs = (characters: Character[]) => numbersIn(textOf(characters)) !== numbersIn(textOf(chosen.characters));
+  const rival =
+    differs(other.characters) && sureness(other) > sureness(chosen) - 0.15
+      ? other.characters
+      : differs(chosen.read) && differs(other.read)
+        ? chosen.read
+        : undefined;
+  return words.map((word) => {
+    const secondRead =
+      rival && textOf(rival.filter(({ x }) => isWithin(word, x, 0.15 * word.size))).replace(/[Oo]/g, "0");
+    return secondRead && isNumber(word) && numbersIn(secondRead) !== numbersIn(word.text)
+      ? { ...word, secondRead }
+      : word;
+  });
+}
+
+/** The words before, between and after a piece's superscripts. */
+function wordsAround(superscripts: Span[], piece: Piece, characters: Character[]) {
+  return [{ right: -Infinity }, ...superscripts].flatMap(({ right: left }, index) => {
+    const right = superscripts[index]?.left ?? Infinity;
+    const strokes = piece.strokes.filter((stroke) => stroke.left >= left && stroke.right <= right);
+    return strokes.length > 0
+      ? splitWords(
+          pieceOf(piece, strokes),
+          characters.filter(({ x }) => x > left && x < right),
+        )
+      : [];
+  });
+}
+
+/** Reads a piece at a glance, and again with care if the glance leaves any doubt. */
+export async function readPiece(sheet: Sheet, piece: Piece): Promise<Span[]> {
+  const superscripts = await readSuperscripts(sheet, piece);
+  const attempt = async (look: Look): Promise<Attempt> => {
+    const all = await recognise(sheet, piece, look);
+    const read = all.filter(({ x }) => !superscripts.some((raised) => isWithin(raised, x, 0.08 * piece.size)));
+    return { read, characters: restoreMarks(sheet, piece, read) };
+  };
+  const quick = await attempt(QUICK);
+  let words = wordsAround(superscripts, piece, quick.characters);
+  if (piece.undetected && !words.some(({ text, confidence }) => confidence > 0.5 && /[\w%]/.test(text))) return [];
+  // What a glance makes nothing of, at this length, is a logo, a barcode or a signature.
+  if (sureness(quick) < 0.5 && piece.right - piece.left > 5 * piece.size) return [];
+
+  const inkDisagrees = textOf(quick.read) !== textOf(quick.characters);
+  if (words.length === 0 || inkDisagrees || words.some((word) => needsCare(word, piece, quick))) {
+    const careful = await attempt(CAREFUL);
+    const [chosen, other] = sureness(quick) > sureness(careful) + 0.1 ? [quick, careful] : [careful, quick];
+    if (sureness(chosen) < (piece.undetected ? 0.75 : 0.4)) return [];
+    words = withSecondReads(wordsAround(superscripts, piece, chosen.characters), chosen, other);
+  }
+  return [...words, ...superscripts].sort((a, b) => a.left - b.left);
+}
