@@ -1,8 +1,8 @@
+import "./form-data";
 import "react-native-gesture-handler/jestSetup";
 import { cleanup, configure } from "@testing-library/react-native";
 import axios from "axios";
 import { File, Paths } from "expo-file-system";
-import NativeFormData from "react-native/Libraries/Network/FormData";
 import { storage } from "@/lib/device/storage";
 import { session } from "@/lib/session/store";
 import { keychain } from "./phone";
@@ -66,7 +66,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
-globalThis.FormData = jest.requireActual("expo/src/winter/FormData").installFormDataPatch(NativeFormData);
 axios.defaults.adapter = server.adapter;
 File.downloadFileAsync = server.download;
 configure({ asyncUtilTimeout: 20_000 });
