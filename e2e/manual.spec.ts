@@ -46,8 +46,9 @@ test("an invalid field says why, and nothing typed is lost to a restart or a ref
   await api.addResults(profile.id, [{ name: "Leukocytes", value: 610, unit: "/uL", takenOn: "2026-01-15" }]);
   await page.goto("/manual");
   await field(page, "Test name").fill("Leukocytes");
-  await field(page, "Value").fill("7,200");
+  await field(page, "Value").focus();
   await button(page, "As last time: /uL").click();
+  await field(page, "Value").fill("7,200");
   await button(page, /^Save/).click();
   await expect(page.getByText("7,200 can be read two ways. Type 7200 or 7.200.")).toBeVisible();
 

@@ -66,7 +66,7 @@ test("acceptance 3: a corrected value is saved as corrected, and an unchecked ro
   ]);
   await button(page, /Hemoglobin A1c/).click();
   await expect(page.getByRole("heading", { name: "Hemoglobin A1c" })).toBeVisible();
-  await expect(page.getByText("5.6", { exact: true }).first()).toBeVisible();
+  await expect(page.getByText("5.6 %").filter({ visible: true }).first()).toBeVisible();
 
   await page.goto(`/original/${id}?resultId=${results[1].id}`);
   await expect(page.getByRole("img", { name: "Page 1 of the original, with the line marked" })).toBeVisible();
@@ -214,7 +214,7 @@ test("a report in another's name is moved to their profile, where its duplicates
 }) => {
   const child = await api.addProfile({ name: "Mia", kind: "child" });
   await api.addResults(child.id, [{ name: "Glucose", value: 108, unit: "mg/dl", takenOn: "2026-03-12" }]);
-  await openReview(page, api, profile.id, await reportOf(PANEL, { patientName: "Mia Sample" }));
+  await openReview(page, api, profile.id, await reportOf(PANEL, { patientName: "Mia Larsen" }));
   await expect(page.getByText("Is this report for Alex?")).toBeVisible();
   await button(page, "Move to Mia").click();
 

@@ -24,7 +24,8 @@ export async function choose(page: Page, buttonName: string, files: Files) {
 export async function scrollToRow(page: Page, name: string) {
   await expect(async () => {
     if (await rowOf(page, name).isVisible()) return;
-    await page.getByTestId("review-rows").evaluate((list) => (list.firstElementChild ?? list).scrollBy(0, 600));
+    await page.mouse.move(200, 400);
+    await page.mouse.wheel(0, 600);
     throw new Error(`${name} is not drawn yet.`);
   }).toPass({ intervals: [100], timeout: 15_000 });
   await rowOf(page, name).scrollIntoViewIfNeeded();

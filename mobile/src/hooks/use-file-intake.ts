@@ -30,7 +30,7 @@ export function useFileIntake(profileId: string, scan: Scan) {
       dropPicked(picked.uri);
     }
 
-    const page = photoUris.length > 0 ? await scan.addPhotos(photoUris) : undefined;
+    const page = await scan.addPhotos(photoUris);
     setOutcome({ refusals, documentIds });
     if (refusals.length > 0 || (photoUris.length > 0 && !page)) return;
     if (documentIds.length > 0) openDetails(documentIds);

@@ -39,6 +39,7 @@ export function useScan(profileId: string) {
 
   /** Resolves to the last page added. */
   async function addPhotos(uris: string[]) {
+    if (uris.length === 0) return undefined;
     let added: ScanPage | undefined;
     await run(async () => {
       const refusal = uploadRefusal({ pageCount: pages.length + uris.length });
@@ -70,8 +71,7 @@ export function useScan(profileId: string) {
     const sizes = await Promise.all(pages.map(({ picture }) => sizeOfPicked(picture.uri)));
     const gone = pages.filter((_, index) => sizes[index] === undefined);
     if (gone.length > 0) setPages((all) => all.filter((page) => !gone.includes(page)));
-    const recovered = await recoverPhotos();
-    if (recovered.length > 0) await addPhotos(recovered);
+    await addPhotos(await recoverPhotos());
   });
   useEffect(() => void restore(), []);
 
