@@ -1,4 +1,4 @@
-import { BAND_TERMS } from "../layout/kinds";
+import { BAND_TERMS, isPlainWord } from "../layout/kinds";
 import { has, mentions, type Token } from "../layout/model";
 import { weigh } from "../weighing";
 import type { Patient } from "./patient";
@@ -30,7 +30,7 @@ function fitOf(range: PrintedRange, isFirst: boolean, { sex, age }: Patient): nu
   const forSex = (["male", "female"] as const).filter((term) => mentions(label, term));
   const ageFit = fitsAge(label, age);
   const unusual = label.some((token) => has(token, "otherBand") && !has(token, "usualBand"));
-  const isPlain = label.every((token) => token.kind === "unit" || has(token, "rangeHeading", "otherFlag", "connector"));
+  const isPlain = label.every((token) => !isPlainWord(token) || has(token, "method"));
   return weigh(WEIGHTS, {
     usual: !unusual && mentions(label, "usualBand"),
     unusual,
@@ -44,7 +44,8 @@ function fitOf(range: PrintedRange, isFirst: boolean, { sex, age }: Patient): nu
 }
 
 /** Of several ranges, the one that applies to the patient. None, if the report does not single one out. */
-export function applicableRange(ranges: PrintedRange[], patient: Patient): PrintedRange | undefined {
+export function applicableRange(ranges: PrintedRange[], value: Token, patient: Patient): PrintedRange | undefined {
+  if (ranges.length === 1 && ranges[0]!.tokens[0]!.cell.line === value.cell.line) return ranges[0];
   const [first, second] = ranges
     .map((range, index) => ({ range, fit: fitOf(range, index === 0, patient) }))
     .sort((a, b) => b.fit - a.fit);

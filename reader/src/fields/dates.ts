@@ -11,7 +11,7 @@ const MONTH_FIRST_REGIONS = ["US", "PR", "GU", "VI", "AS", "MP", "PH", "FM", "MH
 
 const YEAR_FIRST = /((?:19|20)\d\d)([-/.])(\d\d?|\p{L}{3})\2(\d\d?)/uy;
 /** The year may run into a time when OCR loses the space. */
-const YEAR = String.raw`((?:19|20)\d\d(?=\d\d?:\d\d|\D|$)|\d\d(?=\d\d:\d\d|$|[^\d:]))(?![.,]\d{1,2}(?![\d:]))`;
+const YEAR = String.raw`((?:19|20)\d\d(?=\d\d?:\d\d|\D|$)|\d\d(?=\d\d:\d\d|$|[^\d:]|:\D|:$))(?![.,]\d{1,2}(?![\d:]))`;
 const NUMERIC = new RegExp(String.raw`(\d\d?)([-/.]|\. | / )(\d\d?)\2${YEAR}`, "y");
 const DAY_THEN_MONTH = new RegExp(
   String.raw`(\d\d?)(?:st|nd|rd|th|er|º)?[-/. ]{0,3}(?:de |of )?(\p{L}{3,12}?)[-/., ]{0,3}(?:del? )?${YEAR}`,

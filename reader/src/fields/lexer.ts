@@ -13,7 +13,7 @@ const RATIO = /(\d+(?:[.,]\d+)?) ?: ?(\d+(?:[.,]\d+)?)(?::\d\d)?(?: ?[ap]m\b)?|1
 const SPACED_NUMBER = /[1-9]\d{0,2}(?: \d{3})+(?:[.,]\d+)?(?![\d.,]| ?- ?\d{1,3}(?![\d]| \d{3}))/y;
 const NUMBER = /(?:(?<![\p{L}\p{N}.%)])[-+])?(?:\d+(?:[.,'’]\d+)*|[.,]\d+)/uy;
 const GRADE = /[1-4]\+(?![\d\p{L}])|\+[1-4]\+/uy;
-const POWER_OF_TEN = /[x×*] ?10|10(?:[\^*Ee~]\d|[²³⁶⁹¹]|(?:[369]|12)\/\p{L}| (?:[369]|12) ?\/)|1000\//uy;
+const POWER_OF_TEN = /[xX×*] ?(?:10|E\d)|10(?:[\^*Ee~]\d|[²³⁶⁹¹]|(?:[369]|12)\/\p{L}| (?:[369]|12) ?\/)|1000\//uy;
 const MARK = /[<>≤≥](?: ?(?:or|ou|o|\/) ?=| ?=)?|\++(?:\/-)?|-+|\*+|!+|\.{2,3}|[↑↓▲▼⬆⬇]+|[~#%]/iy;
 /** Stops short of a decimal number that lost the space before it. */
 const WORD = /[\p{L}\p{N}][\p{L}\p{M}]*(?:-?(?!\d+[.,]\d)\d+[\p{L}\p{M}]*|\d(?=\p{L}))*(?:(?<=\p{L})\+{1,2}(?!\d))?/uy;
@@ -42,7 +42,9 @@ interface Cursor {
 /** The end of the longest known unit that starts here. */
 function unitEnd({ text, start, isUnit }: Cursor): number | undefined {
   const ends = [...text.slice(start, start + LONGEST_UNIT).matchAll(UNIT_END)].slice(0, MAX_UNIT_WORDS);
-  return ends.map(({ index }) => start + index).findLast((end) => isUnit(text.slice(start, end)));
+  return ends
+    .map(({ index }) => start + index)
+    .findLast((end) => !text.slice(start, end).includes("(") && isUnit(text.slice(start, end)));
 }
 
 /** A unit follows a number, a flag or a bracket, or starts a cell. Within a name only an unmistakable one counts. */
@@ -57,7 +59,11 @@ function unitAt(cursor: Cursor): number | undefined {
   // `Index` and `Ratio` also start names.
   if (end && !previous && /^\p{L}+$/u.test(text.slice(start, end)) && endOf(/[ :]+\p{L}{2}/uy, text, end))
     return undefined;
-  return end ?? (is(previous, "number") && !phraseAt(text, start)?.terms.includes("noResult") ? shapeEnd : undefined);
+  const fillsCell = !previous && shapeEnd === text.length && /^\P{Lu}/u.test(text);
+  return (
+    end ??
+    ((is(previous, "number") || fillsCell) && !phraseAt(text, start)?.terms.includes("noResult") ? shapeEnd : undefined)
+  );
 }
 
 function numberEnd(text: string, start: number): number | undefined {
@@ -71,7 +77,8 @@ function numericAt(cursor: Cursor): Lexeme | undefined {
   const { text, start, previous } = cursor;
   const lexeme = (kind: TokenKind, end: number): Lexeme => ({ kind, start, end, terms: [] });
   const powerEnd = endOf(POWER_OF_TEN, text, start);
-  if (powerEnd) return lexeme("unit", unitEnd(cursor) ?? endOf(/[^\s)]*(?: ?\/ ?[^\s)]+)?/y, text, powerEnd)!);
+  if (powerEnd)
+    return lexeme("unit", unitEnd(cursor) ?? endOf(/[^\s)]*(?:(?: \d\d?)? ?\/ ?[^\s)]+)?/y, text, powerEnd)!);
   const codeEnd = endOf(CODE, text, start);
   if (codeEnd) return lexeme("word", codeEnd);
   const gradeEnd = endOf(GRADE, text, start);
@@ -101,7 +108,12 @@ function lexemeAt(cursor: Cursor): Lexeme | undefined {
   const phrase = phraseAt(text, start);
   const unit = unitAt(cursor);
   if (unit && unit >= (phrase?.end ?? 0)) {
-    return { kind: "unit", start, end: unit, terms: unit === phrase?.end ? phrase.terms : [] };
+    return {
+      kind: "unit",
+      start,
+      end: unit,
+      terms: unit === phrase?.end && !text.slice(start, unit).includes("/") ? phrase.terms : [],
+    };
   }
   const mark = endOf(MARK, text, start);
   if (mark) return { kind: "mark", start, end: mark, terms: [] };

@@ -27,12 +27,18 @@ export function familiarity(name: string): number {
 export function tidyName(name: string): string {
   return name
     .replace(/^(?:[-*+>!↑↓\s]|\d{1,2}[.)] )+/, "")
-    .replace(/(?:[\s*:,=]|(?<=\s)-|(?<=[\p{L})] ?)0\d$|\(\))+$/u, "")
+    .replace(/(?:[\s*:,=]|(?<=\s)-|(?<=[\p{L}).] ?)0\d$|\(\))+$/u, "")
     .replace(/\s+/g, " ");
 }
 
-/** OCR gives a raised footnote mark as an ordinary digit. */
-export function withoutFootnote(name: string): string {
+/** Undoes slips of OCR where that makes a name known: a footnote mark read as a digit, `lron`, `HbAlc`. */
+export function nameFromOcr(name: string): string {
   const stem = name.replace(/(?<=\p{L}{3}|\)) ?[\d°º²¹'"”]{1,2}$/u, "");
-  return stem !== name && !isKnownTest(name) && testsFor(stem).length > 0 ? stem : name;
+  const readings = [
+    name,
+    stem,
+    stem.replace(/\bl(?=[gnrm]|[A-Z])/g, "I"),
+    stem.replace(/(?<=[A-Z])[lI1](?=c\b)/g, "1"),
+  ];
+  return readings.find(isKnownTest) ?? (testsFor(stem).length > 0 ? stem : name);
 }

@@ -45,7 +45,9 @@ function nameIn(tokens: Token[], lines: Line[]): string | undefined {
     const name = beside(label, 1) ? hasColon && personIn(answers[0]!) : answers.map(personIn).find(Boolean);
     if (name) return name;
   }
-  const titled = tokens.find((token) => has(token, "honorific") && !beside(token, -1) && beside(token, 1));
+  const titled = tokens.find(
+    (token) => has(token, "honorific") && (token.bracketed || (!beside(token, -1) && beside(token, 1))),
+  );
   return titled && personIn(titled.cell.tokens);
 }
 

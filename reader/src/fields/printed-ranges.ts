@@ -12,6 +12,8 @@ export interface PrintedRange {
   label: Token[];
   /** Set where nothing but their place says that the numbers are a range. */
   guessed?: boolean;
+  /** Set where more digits run into it, as in `7-5 - 12.0`. */
+  damaged?: boolean;
 }
 
 const roughly = (numeral = "") => Number(numeral.replace(/\s/g, "").replace(",", "."));
@@ -53,14 +55,20 @@ function labelOf(range: Token, run: Token[], above: Token[]): Token[] {
 
 /** Limits in columns of their own, with no dash between them. */
 function splitRange(run: Token[]): PrintedRange | undefined {
-  const numbers = run.filter((token) => is(token, "number") && !token.bracketed);
+  const numbers = run.filter((token) => is(token, "number"));
   const [low, high] = (["low", "high"] as const).map((role) => numbers.find((token) => roleAt(token) === role));
   if (low ?? high) return { tokens: [low ?? [], high ?? []].flat(), low: low?.text, high: high?.text, label: [] };
 
   const spare = numbers.filter((token) => [undefined, "range"].includes(roleAt(token)) && !/^0\d/.test(token.text));
   const [first, second] = spare;
   if (first && second && spare.length === 2 && roughly(first.text) < roughly(second.text)) {
-    return { tokens: spare, low: first.text, high: second.text, label: [], guessed: roleAt(first) !== "range" };
+    return {
+      tokens: spare,
+      low: first.text,
+      high: second.text,
+      label: [],
+      guessed: roleAt(first) !== "range" && !first.bracketed,
+    };
   }
   // `- 35` is a range that is open below.
   const isOpen = first && (beside(first, -1)?.text === "-" || first.text.startsWith("-")) && spare.length === 1;
@@ -76,10 +84,18 @@ export function rangesIn(lines: Token[][], values: Token[]): PrintedRange[] {
       .filter((token) => isLimits(token) && !values.includes(token))
       .map((token): PrintedRange => {
         const above = index > 1 ? lines[index - 1]! : [];
-        return { tokens: [token], low: token.low, high: token.high, label: labelOf(token, run, above) };
+        const damaged = /\d[-.,]$/.test(token.cell.text.slice(0, token.start));
+        return { tokens: [token], low: token.low, high: token.high, damaged, label: labelOf(token, run, above) };
       }),
   );
-  if (ranges.some(({ tokens }) => lines[0]!.includes(tokens[0]!))) return ranges;
+  const own = ranges.find(({ tokens }) => lines[0]!.includes(tokens[0]!));
+  if (own && mentions(own.label, ...BAND_TERMS)) return ranges;
+  // Where the row prints a range with no label, ranges outside its column belong to a note.
+  if (own)
+    return ranges.filter(
+      ({ tokens: [token] }) =>
+        token!.cell.line === own.tokens[0]!.cell.line || overlapOf(token!.cell, own.tokens[0]!) > 0,
+    );
   const split = splitRange(lines[0]!.filter((token) => !values.includes(token)));
   return split ? [split, ...ranges] : ranges;
 }

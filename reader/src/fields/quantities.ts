@@ -1,4 +1,4 @@
-import { is, type Token } from "../layout/model";
+import { is, type Draft, type Token } from "../layout/model";
 import { commonMark, isAmbiguousNumeral, markProvenBy, markToRead, parseNumeral, type DecimalMark } from "./numbers";
 import type { PrintedRange } from "./printed-ranges";
 import { countsWholeCells } from "./units";
@@ -9,13 +9,16 @@ export interface Quantities {
   refLow: number | null;
   refHigh: number | null;
   /** A numeral whose separator nothing on the report explains. */
-  ambiguous?: string;
+  ambiguousNumeral?: string;
 }
 
 const SPECIFIC_GRAVITY = /^1[.,]0[0-6]\d$/;
 
-export const numeralsOf = (token: Token) =>
-  is(token, "number") ? [token.text] : [token.low ?? [], token.high ?? []].flat();
+const numeralsOf = (token: Token) => (is(token, "number") ? [token.text] : [token.low ?? [], token.high ?? []].flat());
+
+/** The decimal mark that a report's results and ranges use. */
+export const decimalMarkOf = (drafts: Draft[]) =>
+  commonMark(drafts.flatMap(({ fields, attached }) => [...fields, ...attached.flat()].flatMap(numeralsOf)));
 
 /** The decimal mark that a row's own numbers and unit show. */
 function markOfRow(numerals: string[], ambiguous: string, unit: string | null): DecimalMark | undefined {
@@ -46,5 +49,8 @@ export function quantitiesOf(
   const [number = null, refLow = null, refHigh = null] = numerals.map((numeral) =>
     numeral ? parseNumeral(numeral, mark) : null,
   );
-  return { value: number, refLow, refHigh, ambiguous: settled ? undefined : ambiguous };
+  const isWhole = (!range?.low || refLow !== null) && (!range?.high || refHigh !== null) && !range?.damaged;
+  const limits =
+    isWhole && (refLow ?? -Infinity) <= (refHigh ?? Infinity) ? { refLow, refHigh } : { refLow: null, refHigh: null };
+  return { value: number, ...limits, ambiguousNumeral: settled ? undefined : ambiguous };
 }

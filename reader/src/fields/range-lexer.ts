@@ -11,7 +11,7 @@ function intervalAt(lexemes: Lexeme[], index: number, text: string): Match | und
   // The unit may stand after both limits: `40% - 75%`.
   const link = is(lexemes[index + 1], "unit") && textAt(index + 1) === textAt(index + 4) ? index + 2 : index + 1;
   // In `11.5 -14.5` the dash was taken for a sign.
-  const last = isLink(link) ? link + 1 : link;
+  const last = isLink(link) ? link + (/^[<≤]=?$/.test(textAt(link + 1)) ? 2 : 1) : link;
   if (!is(lexemes[last], "number") || (last === link && !textAt(last).startsWith("-"))) return undefined;
   // In `3.1 - 3.5-5.0` the first dash is a flag, and in `1.2 -3.0 - 3.0` a sign.
   if (isLink(last + 1) && is(lexemes[last + 2], "number")) return undefined;
@@ -34,8 +34,11 @@ function boundAt(lexemes: Lexeme[], index: number, text: string): Match | undefi
   });
 
   if (is(first, "number")) {
-    if (has(second, "orLess")) return [bound({ high: textOf(first) }), 2];
-    return has(second, "orMore") ? [bound({ low: textOf(first) }), 2] : undefined;
+    // A unit may stand between: `0.9 IU or less`.
+    const count = has(second, "orLess", "orMore") || !is(second, "unit", "word") ? 2 : 3;
+    const last = lexemes[index + count - 1];
+    const side = has(last, "orLess") ? "high" : has(last, "orMore") ? "low" : undefined;
+    return side && [bound({ [side]: textOf(first), end: last!.end }), count];
   }
   if (!is(second, "number", "ratio") || intervalAt(lexemes, index + 1, text)) return undefined;
   const limit = is(second, "number") ? textOf(second) : undefined;
@@ -48,7 +51,12 @@ export function withRanges(lexemes: Lexeme[], text: string): Lexeme[] {
   const joined: Lexeme[] = [];
   for (let index = 0; index < lexemes.length;) {
     const [lexeme, count] = intervalAt(lexemes, index, text) ?? boundAt(lexemes, index, text) ?? [lexemes[index]!, 1];
-    joined.push(lexeme);
+    const previous = joined.at(-1);
+    // `Min 3 Max 21` and `>=3 <=21` are one range.
+    const closes =
+      is(previous, "bound") && is(lexeme, "bound") && parseFloat(previous!.low ?? "") < parseFloat(lexeme.high ?? "");
+    if (closes) Object.assign(previous!, { kind: "interval", end: lexeme.end, high: lexeme.high });
+    else joined.push(lexeme);
     index += count;
   }
   return joined;

@@ -2,6 +2,7 @@ import type { Term } from "../languages/language";
 import { has, is, type Cell, type Line, type Token } from "../layout/model";
 import { best } from "../weighing";
 import { isAmbiguous, orderInLocale, provenOrder, readingsOf, type DateOrder } from "./dates";
+import type { Measurement } from "./measurements";
 import { cellBelow } from "./patient";
 
 /** How near each kind of date is to the day that the sample was taken. */
@@ -11,12 +12,19 @@ const RANKS = {
   receivedDate: 4,
   plainDate: 3.5,
   reportedDate: 3,
-  unlabelled: 1,
+  unlabelled: 2,
+  printedDate: 1,
   unrelatedDate: -9,
 };
 const IN_PROSE_PENALTY = 2.5;
 const LONGEST_LABEL = 7;
-const SPECIFIC_LABELS = ["unrelatedDate", "collectedDate", "receivedDate", "reportedDate"] as const satisfies Term[];
+const SPECIFIC_LABELS = [
+  "unrelatedDate",
+  "collectedDate",
+  "receivedDate",
+  "reportedDate",
+  "printedDate",
+] as const satisfies Term[];
 const DAY = 86_400_000;
 /** The dates of one report lie within this many days of each other. */
 const USUAL_SPAN = 14;
@@ -32,8 +40,8 @@ interface PrintedDate {
 export interface Calendar {
   date: string | null;
   doubt: string | null;
-  /** The date of a result on this line, which may print its own. */
-  dateOf(line: Line, own: Token | undefined): string | null;
+  /** A result may have a date of its own, on its line, over its column or over its section. */
+  dateOf(measurement: Measurement): string | null;
 }
 
 function kindIn(tokens: Token[]): DateKind | undefined {
@@ -82,7 +90,9 @@ function sectionDate(line: Line, collected: PrintedDate[], resultLines: Line[]):
   return found?.token;
 }
 
-export function calendarOf(lines: Line[], resultLines: Line[], resultDates: Token[], locale: string): Calendar {
+export function calendarOf(lines: Line[], measurements: Measurement[], locale: string): Calendar {
+  const resultLines = measurements.map(({ value }) => value.cell.line);
+  const resultDates = [...new Set(measurements.flatMap(({ date }) => date ?? []))];
   const tokens = lines.flatMap((line) => line.tokens.filter((token) => is(token, "date")));
   const isResultLine = new Set(resultLines);
   const dates = tokens
@@ -105,7 +115,14 @@ export function calendarOf(lines: Line[], resultLines: Line[], resultDates: Toke
     (token.cell.tokens.length > 14 ? IN_PROSE_PENALTY : 0);
   const newestFirst = (date: PrintedDate) =>
     date.kind === "column" || date.kind === "unlabelled" ? Date.parse(read(date.token)) / 1e14 : 0;
-  const chosen = best(dates, (date) => rankOf(date) + newestFirst(date), 0);
+  const newest = Math.max(...dates.map(({ token }) => Date.parse(read(token))));
+  const isBirthDate = ({ token, kind }: PrintedDate) =>
+    kind === "unlabelled" && newest - Date.parse(read(token)) > 365 * DAY;
+  const chosen = best(
+    dates.filter((date) => !isBirthDate(date)),
+    (date) => rankOf(date) + newestFirst(date),
+    0,
+  );
   const date = chosen ? read(chosen.token) : null;
   const collected = dates.filter(({ kind }) => kind === "collectedDate");
   const hasSections = columnDates.size === 0 && new Set(collected.map(({ token }) => read(token))).size > 1;
@@ -119,8 +136,8 @@ export function calendarOf(lines: Line[], resultLines: Line[], resultDates: Toke
   return {
     date,
     doubt,
-    dateOf(line, own) {
-      const token = own ?? (hasSections ? sectionDate(line, collected, resultLines) : undefined);
+    dateOf({ value, date: own }) {
+      const token = own ?? (hasSections ? sectionDate(value.cell.line, collected, resultLines) : undefined);
       return token ? read(token) : date;
     },
   };

@@ -1,15 +1,15 @@
 import type { Box, ReadRow, Specimen } from "@lab-tracker/core";
-import { doubtsAbout } from "../doubts/doubts";
-import { nameOf } from "../layout/evidence";
+import { doubtsAbout } from "../doubts";
 import { around } from "../layout/geometry";
-import { isFlag, isNumeric, isRange, isTextResult } from "../layout/kinds";
-import { is, lineOf, textOf, type Token } from "../layout/model";
-import type { Candidate } from "../layout/page";
+import { isFlag, isNumeric, isValueLabel } from "../layout/kinds";
+import { has, is, lineOf, textOf, type Token } from "../layout/model";
+import { nameOf } from "../layout/naming";
 import { applicableRange } from "./bands";
 import type { Measurement } from "./measurements";
-import { testsFor, tidyName, withoutFootnote } from "./names";
+import { nameFromOcr, testsFor } from "./names";
 import type { DecimalMark } from "./numbers";
 import type { Patient } from "./patient";
+import type { PrintedRange } from "./printed-ranges";
 import { quantitiesOf } from "./quantities";
 import { unitFromOcr } from "./units";
 
@@ -29,57 +29,55 @@ function boxAround(tokens: Token[]): Box {
   return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
-/** A result in words runs on to the next number or flag in its cell: `Positive (2+)`, `Dark yellow to amber`. */
-function valueTextOf(value: Token): string {
+/** A result in words runs from its label to the next number or flag in its cell: `Dark yellow`, `Positive (++)`. */
+function valueTextOf(value: Token, fields: Token[]): string {
   if (isNumeric(value)) return value.text;
-  const rest = value.cell.tokens.slice(value.cell.tokens.indexOf(value) + 1);
-  const end = rest.findIndex(
-    (token) =>
-      isRange(token) ||
-      is(token, "unit") ||
-      (!token.bracketed && (isFlag(token) || isTextResult(token))) ||
-      (token.bracketed && !/\+/.test(token.text)),
-  );
-  return textOf([value, ...(end < 0 ? rest : rest.slice(0, end))]).replace(/[.,]$/, "");
+  const own = fields.filter(({ cell }) => cell === value.cell);
+  const at = own.indexOf(value);
+  const belongs = (token: Token, index: number) => {
+    if (token.bracketed) return token.text.includes("+") || (index < at && token.text.length === 1);
+    if (!is(token, "word") || isValueLabel(token)) return false;
+    // Before the result, `A` is a blood group.
+    return index < at ? !isFlag(token) || token.text === "A" : !isFlag(token) && !has(token, "verdict");
+  };
+  const start = own.findLastIndex((token, index) => index < at && !belongs(token, index)) + 1;
+  const end = own.findIndex((token, index) => index > at && !belongs(token, index));
+  return textOf(own.slice(start, end < 0 ? undefined : end)).replace(/[.,]$/, "");
 }
 
-const unitTextOf = (tokens: Token[]) => (tokens.length === 1 ? tokens[0]!.text : textOf(tokens));
+function rangeTextOf(ranges: PrintedRange[]): string | null {
+  const limits = ({ tokens }: PrintedRange) => tokens.map(({ text }) => text).join(" - ");
+  const labelled = (range: PrintedRange) =>
+    `${textOf(range.label.filter((token) => !is(token, "unit")))} ${limits(range)}`.trim();
+  return ranges.map(ranges.length > 1 ? labelled : limits).join("; ") || null;
+}
 
-export function rowOf(candidate: Candidate, measurement: Measurement, surroundings: Surroundings): ReadRow {
-  const { patient, decimalMark, specimen, testDate } = surroundings;
-  const { value, ranges, flag } = measurement;
+export function rowOf(measurement: Measurement, { patient, decimalMark, specimen, testDate }: Surroundings): ReadRow {
+  const { candidate, value, ranges, flag } = measurement;
   const { page } = lineOf(candidate);
-  const printedName = tidyName(nameOf(candidate));
-  const rawName = page.source === "ocr" ? withoutFootnote(printedName) : printedName;
+  const isOcr = page.source === "ocr";
+  const rawName = isOcr ? nameFromOcr(nameOf(candidate)) : nameOf(candidate);
   const tests = testsFor(rawName);
-  const printedUnit = unitTextOf(measurement.unit);
-  const unit = (page.source === "ocr" && printedUnit ? unitFromOcr(printedUnit, tests) : printedUnit) || null;
-  const isOwn = ranges.length === 1 && candidate.fields.includes(ranges[0]!.tokens[0]!);
-  const range = isOwn ? ranges[0] : applicableRange(ranges, patient);
-  const { ambiguous, ...numbers } = quantitiesOf(value, range, unit, decimalMark);
-  if (numbers.refLow !== null && numbers.refHigh !== null && numbers.refLow > numbers.refHigh)
-    numbers.refLow = numbers.refHigh = null;
+  const printedUnit = measurement.unit.length === 1 ? measurement.unit[0]!.text : textOf(measurement.unit);
+  const unit = (isOcr && printedUnit ? unitFromOcr(printedUnit, tests) : printedUnit) || null;
+  const range = applicableRange(ranges, value, patient);
+  const { ambiguousNumeral, ...numbers } = quantitiesOf(value, range, unit, decimalMark);
+  const shown = [...candidate.name.flat(), value, ...measurement.unit, ...(range?.tokens ?? [])];
 
-  const printed = ranges.map(({ label, tokens }) =>
-    textOf([...label, ...tokens].sort((a, b) => a.cell.line.index - b.cell.line.index || a.left - b.left)),
-  );
   const row = {
     page: page.number,
-    box: boxAround([
-      ...candidate.name.flat(),
-      value,
-      ...measurement.unit.filter(({ cell }) => !cell.line.isHeader),
-      ...(range?.tokens ?? []),
-    ]),
+    box: {
+      ...boxAround(shown.filter(({ cell }) => !cell.line.isHeader || cell === value.cell)),
+      value: boxAround([value]),
+    },
     rawName,
     ...numbers,
-    valueText: numbers.value === null ? valueTextOf(value) : null,
+    valueText: numbers.value === null ? valueTextOf(value, candidate.fields) : null,
     unit,
-    rangeText:
-      (ranges.length === 1 ? ranges[0]!.tokens.map(({ text }) => text).join(" - ") : printed.join("; ")) || null,
+    rangeText: rangeTextOf(ranges),
     flag: flag?.text ?? null,
     specimen,
     testDate,
   };
-  return { ...row, doubts: doubtsAbout({ ...measurement, row, candidate, range, tests, ambiguousNumeral: ambiguous }) };
+  return { ...row, doubts: doubtsAbout({ ...measurement, row, isOcr, range, tests, printedUnit, ambiguousNumeral }) };
 }

@@ -1,6 +1,6 @@
 import type { Specimen } from "@lab-tracker/core";
 import type { Term } from "../languages/language";
-import { nameOf } from "../layout/evidence";
+import { nameOf } from "../layout/naming";
 import { is, lineOf, mentions, type Draft, type Line, type Token } from "../layout/model";
 import { testsFor } from "./names";
 

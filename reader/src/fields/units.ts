@@ -11,7 +11,7 @@ export const isRepairableUnit = (text: string) => repairUnit(text) !== null;
 /** From -1 to 1: how strongly a unit says that its number is a laboratory result. */
 export function unitStrength(text: string): number {
   const unit = repairUnit(text);
-  if (unit === null) return 0.4;
+  if (unit === null) return 0.6;
   if (EVERYDAY_UNIT.test(unit)) return -0.4;
   return /\/|^1e-15 l$|^1e-12 g$/.test(unitKey(unit)) ? 1 : 0.3;
 }

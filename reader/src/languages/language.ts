@@ -49,6 +49,8 @@ export interface Vocabulary {
   remark: string;
   /** Tells a prescription from a result. */
   dose: string;
+  /** Tells a bill from a report. */
+  billing: string;
   /** Small words that a name cannot end in. */
   connector: string;
   /** Leads to the same result in other terms: "55 %, that is 3.1 G/L". */
@@ -58,11 +60,14 @@ export interface Vocabulary {
   ageLabel: string;
   /** Ages of less than a year. */
   daysOrMonths: string;
+  /** Words that name a row of a timed test. */
+  timePoint: string;
 
   collectedDate: string;
   plainDate: string;
   receivedDate: string;
   reportedDate: string;
+  printedDate: string;
   /** Dates that say nothing about when the sample was taken. */
   unrelatedDate: string;
 

@@ -1,8 +1,8 @@
 import { testsFor } from "../fields/names";
 import { best } from "../weighing";
-import { isBlank } from "./drafts";
+import { isNaming } from "./naming";
 import { around, centreOf, levelOf, type Rect } from "./geometry";
-import { BAND_TERMS, isFlag, isNaming, isPlainWord, isRange } from "./kinds";
+import { BAND_TERMS, isBlank, isFlag, isPlainWord, isRange } from "./kinds";
 import { beside, byCell, has, is, lineOf, mentions, textOf, type Draft, type Token } from "./model";
 
 /** Distances from a draft's nearest line, in heights of the type. */
@@ -61,8 +61,9 @@ function costOf(piece: Token[], territory: Territory): number {
   const size = Math.max(lineOf(draft).size, draft.name[0]![0]!.cell.size);
   const level = levelOf(anchor);
   const handicap = satisfied && piece.some(isRange) ? SATISFIED_HANDICAP : 0;
+  if (handicap > 0 && level < top - size / 2) return Infinity;
   if (level < top - size / 2)
-    return (top - level) / size < FARTHEST_ABOVE ? (top - level) / size + ABOVE_HANDICAP + handicap : Infinity;
+    return (top - level) / size < FARTHEST_ABOVE ? (top - level) / size + ABOVE_HANDICAP : Infinity;
   const distance = Math.max(0, level - bottom) / size;
   const isLabelled = has(piece[0], "rangeHeading") && !satisfied;
   return distance < (isLabelled ? FARTHEST_LABELLED : FARTHEST) ? distance + handicap : Infinity;

@@ -20,10 +20,14 @@ export interface ColumnEvidence {
 
 export type ColumnFinder = (place: Rect, line: Line) => ColumnEvidence;
 
-export const columnAt = (place: Rect, line: Line): Column | undefined =>
-  best(line.columns, (column) => overlapOf(column, place));
+const columnAt = (place: Rect, line: Line) => best(line.columns, (column) => overlapOf(column, place));
 
-export const roleAt = (token: Token) => headerRole(columnAt(token, token.cell.line));
+/** The heading above a token, or else the nearest. */
+export const columnOf = (token: Token) => columnAt(token, token.cell.line);
+
+export const roleAt = (token: Token) => headerRole(columnOf(token));
+
+export const isPrevious = (token: Token) => roleAt(token) === "previous" && overlapOf(columnOf(token)!, token.cell) > 0;
 
 /** A column headed by a date alone holds values. */
 const headerRole = (column: Column | undefined) =>

@@ -1,10 +1,22 @@
 import { familiarity } from "../fields/names";
 import { unitStrength } from "../fields/units";
 import { weigh } from "../weighing";
-import { columnAt, support, type ColumnFinder } from "./columns";
-import { overlapOf } from "./geometry";
-import { BAND_TERMS, isFlag, isNumeric, isPlainWord, isRange, isTextResult, isValueLabel, opensCell } from "./kinds";
-import { beside, has, is, lineOf, mentions, textOf, type Draft, type Token } from "./model";
+import { support, type ColumnFinder } from "./columns";
+import {
+  BAND_TERMS,
+  isCode,
+  isFlag,
+  isNumeric,
+  isPlainWord,
+  isRange,
+  isTextResult,
+  isUnit,
+  isValueLabel,
+  opensCell,
+} from "./kinds";
+import { has, is, lineOf, mentions, type Draft, type Token } from "./model";
+import { nameOf } from "./naming";
+import { standsApart } from "./values";
 
 /** What speaks for and against a draft being a result. */
 const WEIGHTS = {
@@ -13,20 +25,24 @@ const WEIGHTS = {
   range: 2,
   verdict: 2.5,
   flag: 0.5,
-  labelledValue: 1.5,
+  labelledValue: 2.5,
   underValueHeading: 1,
+  underBothHeadings: 1.25,
   alignedWithSureRows: 2.5,
-  valueStandsApart: 0.5,
+  standsApart: 0.5,
 
   detailName: -5,
   bandName: -3,
-  sentenceBefore: -3,
+  sentenceBefore: -3.5,
   sentenceAfter: -3,
   valueInName: -1,
   limitAsValue: -3,
-  unknownText: -2.5,
   wordedLimit: -4,
+  endsSentence: -2,
   bandTable: -7,
+  unknownText: -3,
+  wordsWithUnit: -3,
+  code: -6,
   outsideValueColumn: -2.5,
   dose: -5,
 };
@@ -35,84 +51,111 @@ const WEIGHTS = {
 export const LEAST_EVIDENCE = 3;
 /** Below this a result carries a doubt. */
 export const FIRM_EVIDENCE = 4.25;
-/** A draft with this much evidence may vouch for its columns. */
-export const SURE_EVIDENCE = 5;
 
 const LONGEST_NAME = 8;
+/** So many plain words after a value make a sentence. */
+const SENTENCE = 3;
+/** In characters. */
+const SHORT_LINE = 60;
 
-export const nameOf = (draft: Draft) => draft.name.map(textOf).join(" ");
+const clamp = (share: number) => Math.max(0, Math.min(1, share));
+const othersOf = ({ value, fields, attached }: Draft) =>
+  [...fields, ...attached.flat()].filter((token) => token !== value);
+
+/** Also `4.5:6`, which some forms write for 4.5 to 6. */
+const isLimits = (token: Token) => isRange(token) || (is(token, "ratio") && token.text.includes("."));
 
 function nameSigns(draft: Draft) {
   const words = draft.name.flat().filter((token) => !token.bracketed && is(token, "word"));
   const familiarName = familiarity(nameOf(draft));
-  const isUnfamiliar = familiarName < 1;
+  const strangeness = 1 - familiarName;
   const lowerCase = words.filter(({ text }) => /^\p{Ll}/u.test(text)).length;
   const isDetail =
     has(words[0], "detail", "remark", "patient") || has(words.at(-1), "detail") || mentions(words, "method");
+  const isLegend = /: .*=/.test(words[0]?.cell.text ?? "");
+  const isSentence = words.length > LONGEST_NAME || isLegend || (lowerCase > 3 && words[0]?.cell === draft.value.cell);
   return {
     familiarName,
-    detailName: isDetail ? 1 - familiarName : 0,
-    bandName: isUnfamiliar && has(words[0], ...BAND_TERMS, "rangeHeading", "previousHeading") ? 1 - familiarName : 0,
-    sentenceBefore:
-      isUnfamiliar &&
-      (words.length > LONGEST_NAME ||
-      /: .*=/.test(words[0]?.cell.text ?? "") ||
-      (lowerCase > 3 && words[0]!.cell === draft.value.cell)
-        ? 1 - familiarName
-        : 0),
+    detailName: isDetail ? strangeness : 0,
+    bandName: has(words[0], ...BAND_TERMS, "rangeHeading", "previousHeading")
+      ? strangeness * (isRange(draft.value) ? 2 : 1)
+      : 0,
+    sentenceBefore: isSentence ? strangeness : 0,
   };
 }
 
-function valueSigns({ value, fields, attached, name }: Draft) {
-  const others = [...fields, ...attached.flat()].filter((token) => token !== value);
-  const units = others.filter((token) => is(token, "unit"));
-  const ranges = fields.filter((token) => token !== value && isRange(token));
-  const hasRange = others.some((token) => isRange(token) || (is(token, "ratio") && /\./.test(token.text)));
-  const tail = value.cell.tokens.slice(value.cell.tokens.indexOf(value) + 1);
-  const isKnownText = isTextResult(value) || isNumeric(value) || is(value, "mark");
+/** The signs that only a laboratory result has. */
+export function laboratorySigns(draft: Draft) {
+  const { value } = draft;
+  const others = othersOf(draft);
+  const strengths = others.filter(isUnit).map(({ text }) => unitStrength(text));
+  const expectsWords = isTextResult(value) && others.some((token) => isTextResult(token) && token.cell !== value.cell);
   return {
-    laboratoryUnit: units.length > 0 ? Math.max(...units.map(({ text }) => unitStrength(text))) : 0,
-    range:
-      hasRange || (isTextResult(value) && others.some((token) => isTextResult(token) && token.cell !== value.cell)),
-    verdict: has(value, "verdict") && opensCell(value),
+    laboratoryUnit: strengths.length > 0 ? Math.max(...strengths) : 0,
+    range: others.some(isLimits) || expectsWords,
+    verdict: has(value, "verdict") && standsApart(value),
+  };
+}
+
+function valueSigns(draft: Draft, hasRange: boolean) {
+  const { value, fields, name } = draft;
+  const others = othersOf(draft);
+  const tail = value.cell.tokens.slice(value.cell.tokens.indexOf(value) + 1);
+  const plainTail = tail.filter((token) => isPlainWord(token) && (!token.bracketed || isRange(value)));
+  const isUnknown = !isTextResult(value) && !isNumeric(value) && !is(value, "mark");
+  const isBand = is(value, "interval") || mentions(others, "usualBand", "otherBand");
+  return {
     flag: others.some((token) => isFlag(token) && token.cell.tokens.length <= 3),
     labelledValue: isValueLabel(fields[0]),
-    valueStandsApart: opensCell(value),
-    sentenceAfter: Math.min(
-      1,
-      Math.max(0, tail.filter((token) => isPlainWord(token) && !token.bracketed).length - 0.5) / 2.5,
-    ),
-    valueInName: !opensCell(value) && name[0]?.[0]?.cell === value.cell && !hasRange,
-    limitAsValue:
-      isRange(value) && !hasRange && (is(value, "interval") || mentions(others, "usualBand", "otherBand") ? 1 : 0.6),
-    unknownText: !isKnownText,
-    wordedLimit: isRange(value) && /\p{L}{2}/u.test(value.text) && !opensCell(value),
-    bandTable: isRange(value) && ranges.length > 1,
-    dose: mentions([...name.flat(), ...others], "dose") || has(beside(value, 2), "dose"),
+    standsApart: standsApart(value),
+    sentenceAfter: clamp((plainTail.length - 0.5) / (SENTENCE - 0.5)),
+    limitAsValue: isRange(value) && !hasRange && (isBand ? 1 : 0.6),
+    // In `below 5` or `HDL < 40 (but > 60)` the limit is advice.
+    wordedLimit: isRange(value) && !opensCell(value) && (/\p{L}{2}/u.test(value.text) || plainTail.length > 1),
+    endsSentence:
+      /\.$/.test(value.cell.text) && value.cell === name[0]![0]!.cell && value.cell.text.length > SHORT_LINE,
+    bandTable: isRange(value) && fields.filter((token) => token !== value && isRange(token)).length > 1,
+    unknownText: isUnknown,
+    // Words are not measured in units, though garbled digits are.
+    wordsWithUnit: isUnknown && others.some(isUnit) && /\p{L}{3}/u.test(value.text),
+    code: isCode(value),
+    dose: mentions([...name.flat(), ...others], "dose"),
+  };
+}
+
+function placeSigns(draft: Draft, findColumn: ColumnFinder) {
+  const { value } = draft;
+  const name = draft.name[0]![0]!;
+  const [column, nameColumn] = [findColumn(value, lineOf(draft)), findColumn(name, name.cell.line)];
+  const underSureValues = column.neighbours.value ?? 0;
+  // A long name can run up against its value.
+  const isInColumn = standsApart(value) || underSureValues > 0.6;
+  const underValueHeading = standsApart(value) ? (column.header.value ?? 0) : 0;
+  const elsewhere = column.header.other === 1 ? 1 : support(column, "range", "other", "previous", "name") / 2;
+  return {
+    underValueHeading,
+    underBothHeadings: underValueHeading === 1 && nameColumn.header.name,
+    alignedWithSureRows: isInColumn
+      ? clamp(2 * underSureValues) * Math.max(0.4, clamp(2 * support(nameColumn, "name")))
+      : 0,
+    outsideValueColumn: value.cell !== name.cell && support(column, "value") === 0 && elsewhere,
+    valueInName: !isInColumn && value.cell === name.cell,
   };
 }
 
 /** How strongly a draft's name, fields and place say that it is a laboratory result. */
 export function evidenceFor(draft: Draft, findColumn: ColumnFinder): number {
-  const { value } = draft;
-  const column = findColumn(value, lineOf(draft));
-  const name = draft.name[0]![0]!;
-  const nameColumn = findColumn(name, name.cell.line);
-  const heading = columnAt(value, lineOf(draft));
-  const isUnderOther = heading && overlapOf(heading, value) > 0 && column.header.other;
-  const signs = { ...nameSigns(draft), ...valueSigns(draft) };
-  // A long name can run up against its value.
-  const isApart = opensCell(value) || (column.neighbours.value ?? 0) > 0.6;
+  const [name, laboratory, place] = [nameSigns(draft), laboratorySigns(draft), placeSigns(draft, findColumn)];
+  // An odd name matters less in a row that is complete.
+  const isComplete = laboratory.range && (place.alignedWithSureRows > 0.9 || laboratory.laboratoryUnit > 0);
+  const oddness = isComplete && is(draft.value, "number") ? 0.5 : 1;
   return weigh(WEIGHTS, {
-    ...signs,
-    // Specific gravity is a "weight" in German.
-    detailName: signs.range && (column.neighbours.value ?? 0) > 0.6 ? signs.detailName / 3 : signs.detailName,
-    valueInName: signs.valueInName && !isApart,
-    underValueHeading: opensCell(value) && column.header.value,
-    alignedWithSureRows:
-      isApart &&
-      Math.min(1, 2 * (column.neighbours.value ?? 0)) * Math.max(0.4, Math.min(1, 2 * support(nameColumn, "name"))),
-    outsideValueColumn:
-      support(column, "value") === 0 && (isUnderOther ? 1 : support(column, "range", "other", "previous", "name") / 2),
+    ...name,
+    ...laboratory,
+    ...place,
+    ...valueSigns(draft, laboratory.range),
+    detailName: name.detailName * oddness,
+    sentenceBefore: name.sentenceBefore * oddness,
+    valueInName: place.valueInName && !laboratory.range && name.familiarName < 1,
   });
 }

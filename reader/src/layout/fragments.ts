@@ -1,45 +1,64 @@
 import { testsFor } from "../fields/names";
-import { support, type ColumnFinder } from "./columns";
-import { isNaming, isNumeric, isRange, isTextResult, isValueLabel } from "./kinds";
-import { has, is, mentions, type Cell, type Line, type Token } from "./model";
+import { roleAt, support, type ColumnFinder } from "./columns";
+import { leadingValue } from "./drafts";
+import { isNumeric, isRange, isTextResult, isUnit, isValueLabel } from "./kinds";
+import { has, is, mentions, type Cell, type Line } from "./model";
+import { isNaming } from "./naming";
 
-const isValueLike = (token: Token) => is(token, "number", "bound") || isTextResult(token);
+const tokensOf = (cells: Cell[]) => cells.flatMap(({ tokens }) => tokens);
+const namesTest = ({ tokens }: Cell) => isNaming(tokens);
 const holdsField = (cell: Cell) =>
-  cell.tokens.some((token, at) => (at > 0 || !isNaming(cell.tokens)) && (isNumeric(token) || isTextResult(token)));
+  cell.tokens.slice(Number(namesTest(cell))).some((token) => isNumeric(token) || isTextResult(token));
+
+/** A name may follow its value, but so may a method. */
+const namesLeadingValue = (cell: Cell) =>
+  cell.line.columns.some(({ role }) => role === "name")
+    ? roleAt(cell.tokens[0]!) === "name"
+    : testsFor(cell.text).length > 0 || !mentions(cell.tokens, "method");
+
+/** Whether a naming cell is followed by a value of its own. */
+function hasOwnValue(cell: Cell, later: Cell[]): boolean {
+  const nextName = later.findIndex(namesTest);
+  const own = tokensOf([cell, ...(nextName < 0 ? later : later.slice(0, nextName))]).slice(1);
+  if (own.some((token, at) => is(token, "number") && (isUnit(own[at + 1]) || own.some(isRange)))) return true;
+  return own.some((token) => is(token, "number", "bound") || isTextResult(token)) && testsFor(cell.text).length > 0;
+}
 
 /** Whether a naming cell starts another test, or is a method, a note or a result in words of the test before it. */
 function startsTest(cell: Cell, earlier: Cell[], later: Cell[], findColumn: ColumnFinder): boolean {
-  const column = findColumn(cell.tokens[0]!, cell.line);
-  if (support(column, "name") > 0.5 || cell.tokens[0]!.start > 1) return true;
-  if (support(column, "value", "unit", "range") >= 0.5 && !testsFor(cell.text).length) return false;
-  if (![cell, ...later].some(holdsField)) return !cell.line.columns.length || support(column, "other") === 0;
-  if (!earlier.some(holdsField) || (column.header.other ?? 0) > 0) return false;
+  const [first] = cell.tokens;
+  const wasCutFromList = first!.start > 0 && earlier.at(-1)!.text === cell.text;
+  if (wasCutFromList) return true;
+  if (!earlier.some(namesTest) && leadingValue(tokensOf(earlier)))
+    return !namesLeadingValue(cell) || hasOwnValue(cell, later);
 
-  const nextName = later.findIndex(({ tokens }) => isNaming(tokens));
-  const own = [cell, ...(nextName < 0 ? later : later.slice(0, nextName))].flatMap(({ tokens }) => tokens).slice(1);
-  const isMeasured = own.some((token, at) => is(token, "number") && (is(own[at + 1], "unit") || own.some(isRange)));
-  return isMeasured || cell.text.includes(":") || (own.some(isValueLike) && testsFor(cell.text).length > 0);
+  const column = findColumn(first!, cell.line);
+  const gap = { ...cell, left: earlier.at(-1)!.right, right: cell.left };
+  const passesValues = earlier.some(holdsField) || (findColumn(gap, cell.line).neighbours.value ?? 0) > 0;
+  if (support(column, "name") > 0.5 && passesValues) return true;
+  if (support(column, "value", "unit", "range") >= 0.5 && testsFor(cell.text).length === 0) return false;
+  if (![cell, ...later].some(holdsField)) return cell.line.columns.length === 0 || support(column, "other") === 0;
+  if (!earlier.some(holdsField) || column.header.other) return false;
+  return cell.text.includes(":") || hasOwnValue(cell, later);
 }
 
 /** A labelled field starts afresh unless it continues a test: cards set their labels side by side. */
-function startsField(cell: Cell, earlier: Cell[]): boolean {
-  const [label] = cell.tokens;
-  const before = earlier.flatMap(({ tokens }) => tokens);
+function startsField({ tokens: [label] }: Cell, earlier: Cell[]): boolean {
   if (isValueLabel(label)) return true;
-  return has(label, "rangeHeading") && (mentions(before, "rangeHeading") || !earlier.some(holdsField));
+  return has(label, "rangeHeading") && (mentions(tokensOf(earlier), "rangeHeading") || !earlier.some(holdsField));
 }
 
 /** Cuts a line where one test ends and something else begins, as between tables side by side. */
-export function fragmentsOf(line: Line, findColumn: ColumnFinder): Token[][] {
+export function fragmentsOf(line: Line, findColumn: ColumnFinder) {
   const fragments: Cell[][] = [];
   for (const [index, cell] of line.cells.entries()) {
     const current = fragments.at(-1);
     const starts =
       !current ||
       startsField(cell, current) ||
-      (isNaming(cell.tokens) && startsTest(cell, current, line.cells.slice(index + 1), findColumn));
+      (namesTest(cell) && startsTest(cell, current, line.cells.slice(index + 1), findColumn));
     if (starts) fragments.push([cell]);
     else current.push(cell);
   }
-  return fragments.map((cells) => cells.flatMap(({ tokens }) => tokens));
+  return fragments.map(tokensOf);
 }

@@ -1,6 +1,7 @@
 import type { Term } from "../languages/language";
 import { around, overlapOf } from "./geometry";
-import { isRange } from "./kinds";
+import { isNumeric, isRange, isTextResult } from "./kinds";
+import { isNaming } from "./naming";
 import { has, is, mentions, type Cell, type Column, type Line, type Role, type Token } from "./model";
 
 /** Where a heading names several roles, as "Previous result" does, the first in this list holds. */
@@ -54,9 +55,10 @@ const isMeasured = ({ cells }: Line) =>
       (isRange(tokens[0]) || (is(tokens[0], "number") && (is(tokens[1], "unit") || /[.,]/.test(tokens[0]!.text)))),
   );
 
-/** Dates side by side head columns only if values stand under them: a patient's details can look the same. */
-function headsDates(columns: Column[], linesBelow: Line[]): boolean {
-  const dated = columns.filter(({ date }) => date);
+/** Dates or units side by side head columns only if values stand under them: a patient's details can look the same. */
+function headsValues(columns: Column[], lineAbove: Line | undefined, linesBelow: Line[]): boolean {
+  const areUnits = columns.every(({ unit }) => unit) && !lineAbove?.tokens.some((token) => is(token, "number"));
+  const dated = areUnits ? columns : columns.filter(({ date }) => date);
   const holdsValue = (column: Column, { cells }: Line) =>
     cells.some((cell) => /^[<>*] ?\d|^\d[\d.,]*(?: |$)/.test(cell.text) && overlapOf(cell, column) > -cell.size);
   const isRow = (line: Line) => dated.filter((column) => holdsValue(column, line)).length > 1;
@@ -64,13 +66,19 @@ function headsDates(columns: Column[], linesBelow: Line[]): boolean {
   return dated.length > 1 && linesBelow.some(isRow) && linesBelow.some(leavesRoomForNames);
 }
 
-function headsRoles(line: Line, columns: Column[]): boolean {
+const isNamedRow = ({ cells }: Line) =>
+  isNaming(cells[0]!.tokens) &&
+  cells.slice(1).some(({ tokens }) => tokens.length <= 5 && (isNumeric(tokens[0]) || isTextResult(tokens[0])));
+
+function headsRoles(line: Line, columns: Column[], linesBelow: Line[]): boolean {
   const roles = new Set(columns.map(({ role, date }) => role ?? (date && "value")));
   const headed = columns.filter(({ role, date }) => role ?? date).length;
   const hasLabels = line.cells.some(({ text }) => /: ?[\p{L}\d]/u.test(text.replace(/\d:\d/g, "")));
   const hasNumbers = line.cells.some(({ tokens }, index) => index > 0 && is(tokens[0], "number"));
   const telling = TELLING_ROLES.filter((role) => roles.has(role)).length;
-  return telling >= (hasLabels || hasNumbers ? 3 : 2) && headed >= columns.length / 2;
+  if (telling < (hasLabels || hasNumbers ? 3 : 2) || headed < columns.length / 2) return false;
+  // A menu can read "Results" and "Range" too.
+  return roles.has("name") || linesBelow.some(isNamedRow);
 }
 
 function merged(upper: Column[], lower: Column[]): Column[] {
@@ -108,7 +116,7 @@ const isLabelled = (...lines: (Line | undefined)[]) =>
       .some(
         ({ tokens }) =>
           tokens.length < 6 &&
-          mentions(tokens, "receivedDate", "reportedDate", "unrelatedDate") &&
+          mentions(tokens, "receivedDate", "reportedDate", "printedDate", "unrelatedDate") &&
           !mentions(tokens, "valueHeading", "previousHeading"),
       ),
   );
@@ -127,7 +135,10 @@ export function assignHeaders(lines: Line[]) {
   const continues = (index: number, header: Line) => {
     const [line, columns = []] = [lines[index], headings[index]];
     if (line?.page !== header.page || Math.abs(line.level - header.level) > WRAP_DISTANCE * header.size) return false;
-    return columns.length > 0 && columns.every(({ role, date, unit }) => role ?? date ?? unit) && !line.isHeader;
+    const isTitle = line.cells.length === 1 && line.cells[0]!.left < header.cells[0]!.right && header.cells.length > 2;
+    return (
+      !isTitle && columns.length > 0 && columns.every(({ role, date, unit }) => role ?? date ?? unit) && !line.isHeader
+    );
   };
 
   let columns: Column[] = [];
@@ -135,9 +146,9 @@ export function assignHeaders(lines: Line[]) {
   let hadRoles = false;
   for (const [index, line] of lines.entries()) {
     if (line.page.source === "ocr" && line.index === 0) columns = [];
-    const hasRoles = headsRoles(line, headings[index]!);
-    const hasDates =
-      !isLabelled(line, lines[index - 1]) && headsDates(headings[index]!, lines.slice(index + 1, index + FIRST_ROWS));
+    const linesBelow = lines.slice(index + 1, index + FIRST_ROWS);
+    const hasRoles = headsRoles(line, headings[index]!, linesBelow);
+    const hasDates = !isLabelled(line, lines[index - 1]) && headsValues(headings[index]!, lines[index - 1], linesBelow);
     if (!line.isHeader && (hasRoles || hasDates)) {
       const parts = [index - 1, index, index + 1].filter((at) => at === index || continues(at, line));
       const own = withoutLoneLimit(parts.map((at) => headings[at]!).reduce(merged));

@@ -1,65 +1,46 @@
-import { isKnownTest } from "../fields/names";
 import type { Term } from "../languages/language";
-import { beside, has, is, textOf, type Token } from "./model";
+import { beside, has, is, type Token } from "./model";
 
 /** Labels of one range among several. */
 export const BAND_TERMS: Term[] = ["usualBand", "otherBand", "male", "female", "adult", "subgroup", "years"];
 const FLAG_TERMS: Term[] = ["highFlag", "lowFlag", "otherFlag"];
-const FIELD_TERMS: Term[] = [
-  ...FLAG_TERMS,
-  ...BAND_TERMS,
-  ...([
-    "verdict",
-    "description",
-    "noResult",
-    "rangeHeading",
-    "valueHeading",
-    "previousHeading",
-    "unitHeading",
-  ] as const),
-  ...([
-    "flagHeading",
-    "lowHeading",
-    "highHeading",
-    "connector",
-    "thatIs",
-    "daysOrMonths",
-    "to",
-    "under",
-    "over",
-  ] as const),
-];
+const RESULT_TERMS: Term[] = ["verdict", "description", "noResult"];
+const LABEL_TERMS: Term[] = ["nameHeading", "valueHeading", "previousHeading", "unitHeading", "rangeHeading"];
+const SMALL_TERMS: Term[] = ["flagHeading", "connector", "thatIs", "daysOrMonths", "to", "under", "over"];
+const FIELD_TERMS = new Set([...BAND_TERMS, ...FLAG_TERMS, ...RESULT_TERMS, ...LABEL_TERMS, ...SMALL_TERMS]);
 
-export const isNumeric = (token: Token | undefined) => is(token, "number", "bound", "interval", "ratio");
-export const isRange = (token: Token | undefined) => is(token, "interval", "bound");
-export const isFlag = (token: Token | undefined) =>
-  has(token, ...FLAG_TERMS) || (is(token, "mark") && /^[-+*!↑↓▲▼⬆⬇]+$/.test(token!.text));
-export const isTextResult = (token: Token | undefined) => has(token, "verdict", "description");
+type Maybe = Token | undefined;
 
-/** A word that is not part of the vocabulary of values, ranges and flags. */
-export const isPlainWord = (token: Token | undefined) => is(token, "word") && !has(token, ...FIELD_TERMS);
+export const isNumeric = (token: Maybe) => is(token, "number", "bound", "interval", "ratio");
+export const isRange = (token: Maybe) => is(token, "interval", "bound");
+export const isUnit = (token: Maybe) => is(token, "unit");
+export const isTextResult = (token: Maybe) => has(token, "verdict", "description");
 
-/** Whether nothing but flags, or a label and its colon, comes before the token in its cell. */
+export const isFlag = (token: Maybe) =>
+  has(token, ...FLAG_TERMS) || (token?.kind === "mark" && /^[-+*!↑↓▲▼⬆⬇]+$/.test(token.text));
+
+/** A word that is not part of the vocabulary of values, ranges, flags and their labels. */
+export const isPlainWord = (token: Maybe) =>
+  token?.kind === "word" && !token.terms.some((term) => FIELD_TERMS.has(term));
+
+/** Says that there is no result, as "pending" or a lone dash does. */
+export const isBlank = (token: Token) => has(token, "noResult") || /^-+$/.test(token.cell.text);
+
+/** Too long to be a measurement. */
+export const isCode = (token: Token) => /^\d{8,}$/.test(token.text);
+
+/** Such as `Result:` before a value. */
+export const isValueLabel = (token: Maybe) => has(token, "valueHeading") && token?.start === 0;
+
+export const endsInColon = (token: Token) => /^[ .)]*[:=]/.test(token.cell.text.slice(token.end));
+
+/** Whether nothing but flags, or a label, comes before the token in its cell. */
 export function opensCell(token: Token): boolean {
   const previous = beside(token, -1);
-  if (!previous || isValueLabel(previous) || /[:=]/.test(token.cell.text.slice(previous.end, token.start))) return true;
+  if (!previous || isValueLabel(previous) || endsInColon(previous)) return true;
   return isFlag(previous) && previous.text.length <= 2 && opensCell(previous);
 }
 
-/** Whether a cell starts with what could be the name of a test. */
-export function isNaming(tokens: Token[]): boolean {
-  const [first, second] = tokens;
-  if (!first) return false;
-  if (isNumeric(first) && !isPlainWord(second)) return false;
-  if (isRange(first) || is(first, "date")) return false;
-  const firstNumber = tokens.findIndex((token, index) => index > 0 && isNumeric(token));
-  const lead = firstNumber < 0 ? tokens : tokens.slice(0, firstNumber);
-  const isUnitWithNote = is(first, "unit") && first.text.includes("/");
-  // A method stands in brackets under a name.
-  if (lead.some((token) => isPlainWord(token) && !token.bracketed) && !isUnitWithNote) return true;
-  // `K`, `Mg` and `Seg` are also a band, a unit and a unit.
-  return /^[A-Z]/.test(first.text) && !isTextResult(first) && isKnownTest(textOf(lead));
-}
-
-/** Such as `Result:` before a value. */
-export const isValueLabel = (token: Token | undefined) => has(token, "valueHeading") && token!.start === 0;
+/** The first token after this one that is not a flag. */
+export const nextField = (token: Token, tokens: Token[]) =>
+  tokens.slice(tokens.indexOf(token) + 1).find((other) => !isFlag(other) || isUnit(other));

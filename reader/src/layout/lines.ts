@@ -54,7 +54,12 @@ function endsMidRange(phrase: Phrase): boolean {
 function joinWrappedRanges(lines: Phrase[][]) {
   for (const [index, line] of lines.entries()) {
     for (const [at, upper] of line.entries()) {
-      if (!endsMidRange(upper)) continue;
+      // A dash after the only number on a line is a flag.
+      const isValue =
+        /\d/.test(textOf(upper)) &&
+        !line.some((other) => other !== upper && /^[<>*]? ?\d/.test(textOf(other))) &&
+        line.length > 2;
+      if (!endsMidRange(upper) || isValue) continue;
       const isRest = (lower: Phrase) =>
         overlapOf(upper, lower) > 0 && lower.level - upper.level < 1.7 * upper.size && /^\d/.test(textOf(lower));
       const below = lines.slice(index + 1, index + 3).find((other) => other.some(isRest));

@@ -1,6 +1,6 @@
 import { isKnownTest } from "../fields/names";
 import { around } from "./geometry";
-import { isNumeric, isPlainWord, isRange } from "./kinds";
+import { isFlag, isNumeric, isPlainWord, isRange, isUnit } from "./kinds";
 import { is, textOf, type Cell, type Token } from "./model";
 
 const LONGEST_NAME = 6;
@@ -11,7 +11,13 @@ function startsItem(tokens: Token[], separator: string): boolean {
   if (valueAt < 0 || valueAt > LONGEST_NAME) return false;
   const name = tokens.slice(0, valueAt);
   const isMeasured = is(tokens[valueAt + 1], "unit") && isRange(tokens[valueAt + 2]);
-  if (/[,;•·]/.test(separator) && isMeasured && name.some(isPlainWord)) return true;
+  if (
+    /[,;•·]/.test(separator) &&
+    isMeasured &&
+    name.some(isPlainWord) &&
+    (/^\P{Ll}/u.test(name[0]!.text) || separator.includes(";"))
+  )
+    return true;
   return isPlainWord(tokens[0]) || /[,;]/.test(separator) ? isKnownTest(textOf(name)) : false;
 }
 
@@ -22,10 +28,11 @@ export function cutLists(cell: Cell): Cell[] {
   for (const [at, token] of tokens.entries()) {
     const previous = tokens[at - 1];
     if (!previous || token.bracketed || !is(token, "word")) continue;
-    const hasValue = tokens.slice(starts.at(-1)! + 1, at).some((other) => is(other, "number", "bound"));
-    const followsField = isNumeric(previous) || !isPlainWord(previous);
-    if (hasValue && followsField && startsItem(tokens.slice(at), text.slice(previous.end, token.start)))
-      starts.push(at);
+    const item = tokens.slice(starts.at(-1), at);
+    const valueAt = item.findIndex((other, index) => index > 0 && is(other, "number", "bound"));
+    const isComplete =
+      valueAt > 0 && valueAt <= LONGEST_NAME && (isNumeric(previous) || isUnit(previous) || isFlag(previous));
+    if (isComplete && startsItem(tokens.slice(at), text.slice(previous.end, token.start))) starts.push(at);
   }
   if (starts.length === 1) return [cell];
   return starts.map((start, index) => {

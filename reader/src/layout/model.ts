@@ -90,8 +90,8 @@ export function textOf(tokens: Token[]): string {
   const pieces = byCell(tokens).map((run) => {
     const { text } = run[0]!.cell;
     let [start, end] = [run[0]!.start, run.at(-1)!.end];
-    while (/[([]/.test(text.charAt(start - 1))) start--;
-    while (/[)\].,]/.test(text.charAt(end))) end++;
+    while (/[(["]/.test(text.charAt(start - 1))) start--;
+    while (/[)\].,"'’′]/.test(text.charAt(end))) end++;
     return text.slice(start, end);
   });
   return pieces.join(" ");

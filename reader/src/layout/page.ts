@@ -1,32 +1,36 @@
 import { attachLooseFields } from "./attachments";
 import { columnFinder, type ColumnFinder } from "./columns";
 import { draftOf } from "./drafts";
-import { evidenceFor, LEAST_EVIDENCE, SURE_EVIDENCE } from "./evidence";
+import { evidenceFor, LEAST_EVIDENCE } from "./evidence";
+import { flowsheetDrafts } from "./flowsheets";
 import { fragmentsOf } from "./fragments";
-import { isRange, opensCell } from "./kinds";
+import { isRange, isUnit, opensCell } from "./kinds";
 import { is, lineOf, type Draft, type Line, type Token } from "./model";
 import { stackedDrafts } from "./stacks";
+import { nameTimePoints } from "./time-points";
 import { joinWrappedNames } from "./wraps";
 
-/** A draft this weak is dropped at once. A stronger one may yet gain a range, a unit or the rest of its name. */
-const HOPELESS = 1;
+/** A draft with less evidence is dropped at once. With more it may yet gain a range, a unit or the rest of its name. */
+const HOPELESS = { number: 0, text: 2 };
+/** A draft with this much evidence vouches for its columns. A number with a unit or a range needs less. */
+const SURE = 5;
+const SURE_IF_DESCRIBED = 2.5;
 
 export interface Candidate extends Draft {
   evidence: number;
   findColumn: ColumnFinder;
-  /** Whether the rows on both sides of this one have such a field. */
-  neighboursHave(role: "unit" | "range"): boolean;
 }
 
 function readLines(lines: Line[], findColumn: ColumnFinder) {
   const fragments = lines.flatMap((line) => fragmentsOf(line, findColumn));
-  const drafts = fragments.flatMap((fragment) => draftOf(fragment, findColumn) ?? []);
-  return { fragments, drafts };
+  return { fragments, drafts: fragments.flatMap((fragment) => draftOf(fragment, findColumn) ?? []) };
 }
 
 /** What is left of the fragments once the drafts have taken their tokens. */
 function leftOver(fragments: Token[][], drafts: Draft[]): Token[][] {
-  const taken = new Set(drafts.flatMap(({ name, fields }) => [...name.flat(), ...fields]));
+  const taken = new Set(
+    drafts.flatMap(({ name, fields, attached }) => [...name.flat(), ...fields, ...attached.flat()]),
+  );
   const values = new Set(drafts.map(({ value }) => value));
   return fragments
     .filter((fragment) => !fragment.some((token) => values.has(token)))
@@ -34,35 +38,41 @@ function leftOver(fragments: Token[][], drafts: Draft[]): Token[][] {
     .filter((fragment) => fragment.length > 0);
 }
 
-const isSure = (draft: Draft, findColumn: ColumnFinder) =>
-  opensCell(draft.value) && !is(draft.value, "interval") && evidenceFor(draft, findColumn) >= SURE_EVIDENCE;
+const byHeaderAlone = columnFinder([]);
+
+function isSure(draft: Draft): boolean {
+  const { value, fields } = draft;
+  if (!opensCell(value) || is(value, "interval")) return false;
+  const isDescribed =
+    is(value, "number") && fields.some((token) => (isRange(token) && opensCell(token)) || isUnit(token));
+  return evidenceFor(draft, byHeaderAlone) >= (isDescribed ? SURE_IF_DESCRIBED : SURE);
+}
+
+function isPromising(draft: Draft, findColumn: ColumnFinder): boolean {
+  const { value } = draft;
+  if (!opensCell(value) || isRange(value)) return evidenceFor(draft, findColumn) >= LEAST_EVIDENCE;
+  return evidenceFor(draft, findColumn) >= (is(value, "number") ? HOPELESS.number : HOPELESS.text);
+}
 
 /** The results on a page, in reading order. Lines are read twice: the sure rows of the first pass show the columns. */
 export function candidatesOn(pageLines: Line[]): Candidate[] {
   const lines = pageLines.filter(({ isHeader }) => !isHeader);
-  const byHeaderAlone = columnFinder([]);
-  const findColumn = columnFinder(
-    readLines(lines, byHeaderAlone).drafts.filter((draft) => isSure(draft, byHeaderAlone)),
-  );
+  const sure = readLines(lines, byHeaderAlone).drafts.filter(isSure);
+  const bySureLines = columnFinder(sure);
+  const { fragments, drafts: onLines } = readLines(lines, bySureLines);
 
-  const { fragments, drafts: onLines } = readLines(lines, findColumn);
-  const drafts = onLines.filter(
-    (draft) =>
-      evidenceFor(draft, findColumn) >= (isRange(draft.value) || !opensCell(draft.value) ? LEAST_EVIDENCE : HOPELESS),
-  );
-  drafts.push(...stackedDrafts(leftOver(fragments, drafts), drafts, findColumn));
+  const drafts = [...flowsheetDrafts(pageLines), ...onLines.filter((draft) => isPromising(draft, bySureLines))];
+  const stacked = stackedDrafts(leftOver(fragments, drafts), drafts, bySureLines);
+  drafts.push(...stacked);
   joinWrappedNames(drafts, leftOver(fragments, drafts));
   attachLooseFields(drafts, leftOver(fragments, drafts));
+  const headings = leftOver(fragments, drafts);
 
-  const results = drafts
+  const findColumn = stacked.length > 0 ? columnFinder([...sure, ...stacked.filter(isSure)]) : bySureLines;
+  const candidates = drafts
     .map((draft) => ({ ...draft, findColumn, evidence: evidenceFor(draft, findColumn) }))
     .filter(({ evidence }) => evidence >= LEAST_EVIDENCE)
     .sort((a, b) => lineOf(a).index - lineOf(b).index || a.value.left - b.value.left);
-  return results.map((result, index) => ({
-    ...result,
-    neighboursHave: (role) =>
-      [results[index - 1], results[index + 1]].every(
-        (other) => !other || other.fields.some((token) => (role === "unit" ? is(token, "unit") : isRange(token))),
-      ) && results.length > 1,
-  }));
+  nameTimePoints(candidates, headings);
+  return candidates;
 }

@@ -1,19 +1,24 @@
 import { familiarity } from "../fields/names";
 import { weigh } from "../weighing";
 import { support, type ColumnFinder } from "./columns";
-import { isBlank, nameIn, valueAmong } from "./drafts";
 import { around, centreOf, levelOf, overlapOf } from "./geometry";
-import { isFlag, isNaming, isNumeric, isPlainWord, isRange, isTextResult, isValueLabel } from "./kinds";
-import { byCell, has, is, lineOf, mentions, textOf, type Draft, type Token } from "./model";
+import { isBlank, isRange, isUnit, isValueLabel, nextField } from "./kinds";
+import { looseValues, type LooseValue } from "./loose-values";
+import { byCell, has, is, lineOf, mentions, textOf, type Cell, type Draft, type Token } from "./model";
+import { isNaming, nameIn } from "./naming";
 
-const PAIR_WEIGHTS = {
+/** What speaks for and against a name and a value on different lines belonging together. */
+const WEIGHTS = {
   familiarName: 3,
+  labelledName: 3,
   prominentName: 1,
   prominentValue: 1.5,
   labelledValue: 2,
   valueWithUnit: 1,
   inLine: 1.5,
   inTableColumns: 2,
+  /** A value centred on a name of two lines. */
+  abreast: 3,
   /** For each height of the type between the two. */
   distance: -0.45,
   nameBelow: -1.5,
@@ -21,100 +26,80 @@ const PAIR_WEIGHTS = {
   detailName: -4,
   repeatsLimit: -3,
 };
-const LEAST_PAIR_SCORE = 0.5;
-/** In heights of the type. */
+const LEAST_SCORE = 0.5;
+/** Distances, in heights of the type. */
 const FARTHEST_ABOVE = 12;
 const FARTHEST_BELOW = 4.5;
+const ABREAST = 0.85;
 const LONGEST_NAME = 12;
 
-interface LooseValue {
-  value: Token;
-  fragment: Token[];
-  labelled: boolean;
+interface LooseName {
+  tokens: Token[];
+  cell: Cell;
+  familiarName: number;
 }
 
-const isLoneNumber = (token: Token) => is(token, "number") && token.cell.tokens.length === 1;
-
-/** Three or more lone numbers in even steps, along a line or down the page, are a chart's scale. */
-function isOnAxis(token: Token, loneNumbers: Token[]): boolean {
-  const along = loneNumbers.filter(({ cell }) => cell.line === token.cell.line);
-  const down = loneNumbers.filter((other) => overlapOf(other, token) > 0);
-  return [along, down].some((run) => {
-    const numbers = run.map(({ text }) => Number(text.replace(",", ".")));
-    const at = run.indexOf(token);
-    return [at - 2, at - 1, at].some((start) => {
-      const [a = NaN, b = NaN, c = NaN] = [0, 1, 2].map((offset) => numbers[start + offset]);
-      return a !== b && Math.abs(a - 2 * b + c) < 1e-9;
-    });
-  });
+/** What a page holds besides the pair that is being weighed. */
+interface Scene {
+  names: LooseName[];
+  limits: Token[];
+  drafts: Draft[];
+  findColumn: ColumnFinder;
 }
 
-function looseValues(fragments: Token[][], findColumn: ColumnFinder): LooseValue[] {
-  const nameless = fragments.filter((fragment) => isValueLabel(fragment[0]) || !isNaming(byCell(fragment)[0]!));
-  const loneNumbers = nameless.flat().filter(isLoneNumber);
-  return nameless.flatMap((fragment) => {
-    const labelled = isValueLabel(fragment[0]);
-    if (!labelled && is(fragment[0], "word", "date") && !isTextResult(fragment[0]) && !isFlag(fragment[0])) return [];
-    // Under a header the line is one row. Without one, each cell may belong to another card.
-    const groups =
-      labelled || fragment[0]!.cell.line.columns.some(({ role, date }) => role === "name" || date)
-        ? [fragment]
-        : byCell(fragment);
-    return groups.flatMap((group) => {
-      const candidates = labelled
-        ? group.slice(1)
-        : group.filter(
-            (token) => (!isPlainWord(token) && !has(token, "otherBand", "usualBand")) || has(token, "verdict"),
-          );
-      const value = valueAmong(candidates, group, findColumn);
-      const isLabelOfRange = value && !isNumeric(value) && group.some(isRange) && !labelled;
-      const endsSentence = value?.cell.text.endsWith(".") && !labelled;
-      if (
-        !value ||
-        isLabelOfRange ||
-        endsSentence ||
-        (isLoneNumber(value) && !labelled && isOnAxis(value, loneNumbers))
-      )
-        return [];
-      return isRange(value) && !labelled && (group[0] !== value || is(value, "interval"))
-        ? []
-        : [{ value, fragment, labelled }];
-    });
-  });
-}
+/** How far the name is above the value. */
+const riseOf = ({ cell }: LooseName, value: Token) =>
+  (levelOf(value) - levelOf(cell)) / Math.max(cell.size, value.cell.size);
 
-const isBetween = (token: Token, name: Token, value: Token) =>
-  (levelOf(token) - levelOf(name)) * (levelOf(value) - levelOf(token)) > 0 &&
-  token.cell.line !== name.cell.line &&
-  token.cell.line !== value.cell.line;
+const isBetween = ({ line }: Cell, name: Cell, value: Cell) =>
+  (line.index - name.line.index) * (value.line.index - line.index) > 0;
 
 /** Whether a name could head the card that the value is in: over it, or to its left with no other name nearer. */
-function reaches(name: Token[], value: Token, names: Token[][]): boolean {
-  const { cell } = name[0]!;
-  const rise = (levelOf(value) - levelOf(cell)) / cell.size;
-  if (rise > FARTHEST_ABOVE || rise < -FARTHEST_BELOW || value.cell.right < cell.left) return false;
-  return !names.some(
-    ([other]) => other!.cell.line === cell.line && other!.left > cell.right && other!.left < centreOf(value),
-  );
+function reaches(name: LooseName, { value }: LooseValue, { names, drafts }: Scene): boolean {
+  const { cell } = name;
+  // Only a gauge sets a value over its name. In a table, a nameless value repeats the one above in another unit.
+  const isBubble =
+    value.cell.tokens.length === 1 && !value.cell.line.tokens.some((token) => isRange(token) || isUnit(token));
+  const rise = riseOf(name, value);
+  if (rise > FARTHEST_ABOVE || rise < -(isBubble ? FARTHEST_BELOW : ABREAST) || value.cell.right < cell.left)
+    return false;
+  const isNearer = (other: Cell) => other.line === cell.line && other.left > cell.right && other.left < centreOf(value);
+  const blocks = (draft: Draft) =>
+    isBetween(draft.value.cell, cell, value.cell) && overlapOf(around(lineOf(draft).cells), value) > 0;
+  return !names.some((other) => isNearer(other.cell)) && !drafts.some(blocks);
 }
 
-function pairScore(name: Token[], familiarName: number, { value, fragment, labelled }: LooseValue, limits: Token[]) {
-  const { cell } = name[0]!;
-  const rise = (levelOf(value) - levelOf(cell)) / Math.max(cell.size, value.cell.size);
+function scoreOf(
+  name: LooseName,
+  { value, fragment, labelled }: LooseValue,
+  rivals: LooseName[],
+  scene: Scene,
+): number {
+  const { tokens, cell, familiarName } = name;
+  const rise = riseOf(name, value);
+  const labelledName = has(cell.line.tokens[cell.line.tokens.indexOf(tokens[0]!) - 1], "nameHeading");
+  const isDetail = mentions(tokens, "detail", "method", "remark", "otherHeading") || /^\(|: ?\S/.test(textOf(tokens));
   const isNear = (limit: Token) => Math.abs(levelOf(limit) - levelOf(value)) < FARTHEST_ABOVE * cell.size;
-  return {
+  return weigh(WEIGHTS, {
     familiarName,
+    labelledName,
     prominentName: cell.bold || cell.text === cell.text.toUpperCase(),
     prominentValue: value.cell.bold || value.cell.size > 1.15 * cell.size,
     labelledValue: labelled,
-    valueWithUnit: is(fragment[fragment.indexOf(value) + 1], "unit"),
+    valueWithUnit: isUnit(nextField(value, fragment)),
     inLine: overlapOf(cell, around(labelled ? fragment.slice(0, 2) : [value])) > 0,
+    inTableColumns: Math.min(
+      support(scene.findColumn(value, value.cell.line), "value"),
+      support(scene.findColumn(tokens[0]!, cell.line), "name"),
+    ),
+    abreast: Math.abs(rise) < ABREAST && (!labelled || familiarName === 1),
     distance: Math.abs(rise),
-    nameBelow: rise < -0.5,
-    detailName:
-      familiarName < 1 && (mentions(name, "detail", "method", "remark", "otherHeading") || /^\(|: ?\S/.test(cell.text)),
-    repeatsLimit: !labelled && limits.some((limit) => [limit.low, limit.high].includes(value.text) && isNear(limit)),
-  };
+    nameBelow: rise < -ABREAST,
+    otherNameBetween: rivals.some((other) => other.familiarName === 1 && isBetween(other.cell, cell, value.cell)),
+    detailName: familiarName < 1 && isDetail,
+    repeatsLimit:
+      !labelled && scene.limits.some((limit) => [limit.low, limit.high].includes(value.text) && isNear(limit)),
+  });
 }
 
 /** The value's own share of its line: up to the next card's value on either side. */
@@ -125,50 +110,33 @@ function fieldsOf({ value, fragment }: LooseValue, taken: Token[]): Token[] {
   return fragment.filter((token) => centreOf(token) >= from && centreOf(token) < to);
 }
 
+function looseNames(fragments: Token[][]): LooseName[] {
+  return fragments
+    .filter((fragment) => !isValueLabel(fragment[0]) && !fragment.some((token) => is(token, "word") && isBlank(token)))
+    .flatMap(byCell)
+    .filter((tokens) => tokens.length <= LONGEST_NAME && isNaming(tokens))
+    .map(nameIn)
+    .map((tokens) => ({ tokens, cell: tokens[0]!.cell, familiarName: familiarity(textOf(tokens)) }));
+}
+
 /** Pairs values and names that stand on different lines, as in cards, gauges and one block per test. */
 export function stackedDrafts(fragments: Token[][], drafts: Draft[], findColumn: ColumnFinder): Draft[] {
   const values = looseValues(fragments, findColumn);
   if (values.length === 0) return [];
-  const names = fragments
-    .filter((fragment) => !isValueLabel(fragment[0]) && !fragment.some(isBlank))
-    .flatMap(byCell)
-    .filter((tokens) => tokens.length <= LONGEST_NAME && isNaming(tokens))
-    .map(nameIn);
-  const limits = fragments.flat().filter(isRange);
-  const familiar = new Map<Token[], number>();
-  const familiarityOf = (name: Token[]) =>
-    familiar.get(name) ?? familiar.set(name, familiarity(textOf(name))).get(name)!;
-
+  const scene = { names: looseNames(fragments), limits: fragments.flat().filter(isRange), drafts, findColumn };
   const pairs = values.flatMap((loose) => {
-    const reachable = names.filter((name) => reaches(name, loose.value, names));
-    const crossesRow = (name: Token[]) =>
-      drafts.some(
-        (draft) =>
-          isBetween(draft.value, name[0]!, loose.value) && overlapOf(around(lineOf(draft).cells), loose.value) > 0,
-      );
-    return reachable
-      .filter((name) => !crossesRow(name))
-      .map((name) => {
-        const otherNameBetween = reachable.some(
-          (other) => isBetween(other[0]!, name[0]!, loose.value) && familiarityOf(other) === 1,
-        );
-        const inTableColumns = Math.min(
-          support(findColumn(loose.value, loose.value.cell.line), "value"),
-          support(findColumn(name[0]!, name[0]!.cell.line), "name"),
-        );
-        const signs = { ...pairScore(name, familiarityOf(name), loose, limits), otherNameBetween, inTableColumns };
-        return { name, loose, score: weigh(PAIR_WEIGHTS, signs) };
-      });
+    const reachable = scene.names.filter((name) => reaches(name, loose, scene));
+    return reachable.map((name) => ({ name, loose, score: scoreOf(name, loose, reachable, scene) }));
   });
 
-  const used = new Set<object>();
+  const used = new Set<LooseName | LooseValue>();
   const chosen = pairs
-    .filter(({ score }) => score > LEAST_PAIR_SCORE)
+    .filter(({ score }) => score > LEAST_SCORE)
     .sort((a, b) => b.score - a.score)
     .filter(({ name, loose }) => !used.has(name) && !used.has(loose) && used.add(name).add(loose));
   const taken = chosen.map(({ loose }) => loose.value);
   return chosen.map(({ name, loose }) => ({
-    name: [name],
+    name: [name.tokens],
     value: loose.value,
     fields: fieldsOf(loose, taken),
     attached: [],

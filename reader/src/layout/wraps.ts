@@ -1,10 +1,9 @@
 import { familiarity, isKnownTest } from "../fields/names";
 import { best, median, weigh } from "../weighing";
-import { nameIn } from "./drafts";
-import { nameOf } from "./evidence";
+import { nameIn, nameOf } from "./naming";
 import { levelOf, overlapOf } from "./geometry";
-import { isNumeric } from "./kinds";
-import { byCell, has, is, lineOf, mentions, textOf, type Draft, type Token } from "./model";
+import { isNumeric, isPlainWord, isRange } from "./kinds";
+import { byCell, has, is, lineOf, mentions, textOf, type Cell, type Draft, type Token } from "./model";
 
 /** What speaks for and against two lines being one name. */
 const WEIGHTS = {
@@ -18,11 +17,13 @@ const WEIGHTS = {
   unknownAlone: 1,
   firstLineShort: -2.5,
   otherType: -4,
-  method: -4,
+  method: -7,
   alreadyKnown: -2,
   partIsKnown: -1,
   heading: -2,
   sentence: -4,
+  label: -8,
+  ownRow: -6,
 };
 const LEAST_SCORE = 1.75;
 /** In heights of the type. */
@@ -47,6 +48,15 @@ function fullness(upper: Token[], lower: Token[], { drafts }: Table): number {
   return (cell.right + cell.size + word!.right - word!.left - cell.left) / (edge - cell.left);
 }
 
+/** Whether a cell starts a header, or a row whose result is blank. */
+function startsRow({ line }: Cell, { fields, value }: Draft): boolean {
+  const isBare = (token: Token) => isRange(token) && token.cell.tokens.every((other) => !is(other, "word"));
+  const isHeader =
+    line.columns.length === 0 && line.cells.length > 2 && line.tokens.every((token) => is(token, "word"));
+  const own = fields.find((token) => token !== value && isBare(token));
+  return isHeader || line.tokens.some((token) => own && isBare(token) && overlapOf(token, own) > 0);
+}
+
 function wrapScore(draft: Draft, part: Token[], table: Table): number {
   const isAbove = levelOf(part[0]!) < levelOf(draft.name[0]![0]!);
   const [upper, lower] = isAbove ? [part, draft.name[0]!] : [draft.name.at(-1)!, part];
@@ -59,7 +69,9 @@ function wrapScore(draft: Draft, part: Token[], table: Table): number {
   if (!isCentred && (!isInColumn || lowerCell.left - upperCell.left > DEEPEST_INDENT * size)) return -Infinity;
 
   const [name, partText] = [nameOf(draft), textOf(part)];
-  const wholeIsKnown = isKnownTest(isAbove ? `${partText} ${name}` : `${name} ${partText}`);
+  const isMethod =
+    (mentions(part, "method", "remark", "otherHeading") && !/\([^)]*$/.test(upperCell.text)) || /: ?\S/.test(partText);
+  const wholeIsKnown = !isMethod && isKnownTest(isAbove ? `${partText} ${name}` : `${name} ${partText}`);
   const full = fullness(upper, lower, table);
   const tolerance = upperCell.line.page.source === "ocr" ? 0.3 : 0.06;
   const valueRise = (levelOf(draft.value) - levelOf(upperCell)) / spacing;
@@ -74,12 +86,15 @@ function wrapScore(draft: Draft, part: Token[], table: Table): number {
     unknownAlone: familiarity(name) < 1,
     firstLineShort: full < 0.85,
     otherType: upperCell.bold !== lowerCell.bold || Math.abs(upperCell.size - lowerCell.size) > tolerance * size,
-    method: mentions(part, "method", "remark", "otherHeading") || /: ?\S/.test(partText),
+    method: isMethod || (isAbove && partText.startsWith("(")),
+    ownRow: startsRow(part[0]!.cell, draft),
     alreadyKnown: !wholeIsKnown && familiarity(name) === 1,
     partIsKnown: !wholeIsKnown && isKnownTest(partText),
     heading:
       (mentions(part, "blood", "urine") && !wholeIsKnown) ||
       (isAbove && (partText === partText.toUpperCase()) !== (name === name.toUpperCase())),
+    label:
+      has(part[0], "rangeHeading", "valueHeading") || (!part.some(isPlainWord) && part[0]!.cell.tokens.some(isRange)),
     sentence: part.length > 7 || (part.length > 3 && partText.endsWith(".")),
   });
 }

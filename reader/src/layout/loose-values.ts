@@ -1,0 +1,78 @@
+import type { ColumnFinder } from "./columns";
+import { overlapOf } from "./geometry";
+import { isFlag, isNumeric, isPlainWord, isRange, isTextResult, isValueLabel } from "./kinds";
+import { byCell, has, is, mentions, type Token } from "./model";
+import { isNaming } from "./naming";
+import { valueAmong } from "./values";
+
+/** A value with no name on its line. */
+export interface LooseValue {
+  value: Token;
+  fragment: Token[];
+  labelled: boolean;
+}
+
+const isLoneNumber = (token: Token) => is(token, "number") && token.cell.tokens.length === 1;
+
+/** Three or more lone numbers in even steps, along a line or down the page, are a chart's scale. */
+function isOnAxis(token: Token, loneNumbers: Token[]): boolean {
+  const along = loneNumbers.filter(({ cell }) => cell.line === token.cell.line);
+  const down = loneNumbers.filter((other) => overlapOf(other, token) > 0);
+  return [along, down].some((run) => {
+    const numbers = run.map(({ text }) => Number(text.replace(",", ".")));
+    const at = run.indexOf(token);
+    return [at - 2, at - 1, at].some((start) => {
+      const [a = NaN, b = NaN, c = NaN] = [0, 1, 2].map((offset) => numbers[start + offset]);
+      return a !== b && Math.abs(a - 2 * b + c) < 1e-9;
+    });
+  });
+}
+
+/** `>90` over `60-90` over `45-59` is a table of bands. */
+const endsBands = (token: Token, intervals: Token[]) =>
+  isRange(token) &&
+  [1, -1].some((direction) =>
+    [1, 2].every((step) =>
+      intervals.some(
+        (other) => other.cell.line.index === token.cell.line.index + direction * step && overlapOf(other, token) > 0,
+      ),
+    ),
+  );
+
+/** Whether an unlabelled value is rather one band of a range, the band's label, or the end of a sentence. */
+function isDecoy(value: Token, group: Token[], fragment: Token[]): boolean {
+  if (value.cell.text.endsWith(".") || is(value, "interval")) return true;
+  if (!isNumeric(value)) return group.some(isRange);
+  return (
+    isRange(value) &&
+    (group[0] !== value || mentions(fragment.slice(0, fragment.indexOf(value)), "usualBand", "otherBand"))
+  );
+}
+
+function unlabelledValues(fragment: Token[], findColumn: ColumnFinder): Token[] {
+  const [first] = fragment;
+  if (is(first, "word", "date") && !isTextResult(first) && !isFlag(first)) return [];
+  // In a table the line is one row. Elsewhere each cell may belong to another card.
+  const isInTable = first!.cell.line.columns.some(({ role, date }) => role === "name" || date);
+  const mayBeValue = (token: Token) =>
+    has(token, "verdict") || !(isPlainWord(token) || has(token, "otherBand", "usualBand"));
+  return (isInTable ? [fragment] : byCell(fragment)).flatMap((group) => {
+    const value = valueAmong(group.filter(mayBeValue), group, findColumn);
+    return value && !isDecoy(value, group, fragment) ? [value] : [];
+  });
+}
+
+export function looseValues(fragments: Token[][], findColumn: ColumnFinder): LooseValue[] {
+  const nameless = fragments.filter((fragment) => isValueLabel(fragment[0]) || !isNaming(byCell(fragment)[0]!));
+  const loneRanges = nameless.flat().filter((token) => is(token, "interval") && token.start === 0);
+  const loneNumbers = nameless.flat().filter(isLoneNumber);
+  return nameless.flatMap((fragment): LooseValue[] => {
+    if (isValueLabel(fragment[0])) {
+      const value = valueAmong(fragment.slice(1), fragment, findColumn);
+      return value ? [{ value, fragment, labelled: true }] : [];
+    }
+    return unlabelledValues(fragment, findColumn)
+      .filter((value) => !(isLoneNumber(value) && isOnAxis(value, loneNumbers)) && !endsBands(value, loneRanges))
+      .map((value) => ({ value, fragment, labelled: false }));
+  });
+}
