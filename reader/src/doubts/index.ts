@@ -1,11 +1,14 @@
 import type { Doubt } from "@lab-tracker/core";
+import { isNameless } from "../layout/nameless";
 import { RANGE_CHECKS } from "./range";
 import { isHardToRead, type Check, type Reasoning } from "./reasoning";
 import { UNIT_CHECKS } from "./unit";
 import { VALUE_CHECKS } from "./value";
 
-const unclearName: Check = ({ candidate, tests }) =>
-  tests.length === 0 && isHardToRead(candidate.name.flat()) && "The name was hard to read.";
+const unclearName: Check = ({ candidate, tests }) => {
+  if (isNameless(candidate)) return "No name was found on this line.";
+  return tests.length === 0 && isHardToRead(candidate.name.flat()) && "The name was hard to read.";
+};
 
 const CHECKS: [Doubt["field"], Check[]][] = [
   ["name", [unclearName]],

@@ -35,7 +35,8 @@ const lostPoint: Check = ({ isOcr, range, row }) => {
 
 const guessed: Check = ({ range }) => range?.guessed && "These numbers were taken to be the range.";
 
-const missing: Check = (reasoning) => !reasoning.range && leavesGapIn("range", reasoning) && "No range was found.";
+const missing: Check = (reasoning) =>
+  !reasoning.range && reasoning.row.unit !== null && leavesGapIn("range", reasoning) && "No range was found.";
 
 export const RANGE_CHECKS: Check[] = [
   several,

@@ -15,6 +15,8 @@ const unreadable: Check = ({ value, row, isOcr, unit }) => {
     [beside(value, 1), beside(value, -1)].some(
       (token) => is(token, "number") && !unit.includes(token!) && token!.cell.tokens.length <= 4,
     );
+  if (is(value, "interval"))
+    return isOcr && /[.,]/.test(value.text + (row.rangeText ?? "")) && "This could not be read as one number.";
   if (is(value, "number")) return (row.value === null || isBroken) && "This could not be read as one number.";
   return !isNumeric(value) && !isTextResult(value) && !is(value, "mark") && "This is not a number or a usual result.";
 };

@@ -13,14 +13,15 @@ const RATIO = /(\d+(?:[.,]\d+)?) ?: ?(\d+(?:[.,]\d+)?)(?::\d\d)?(?: ?[ap]m\b)?|1
 const SPACED_NUMBER = /[1-9]\d{0,2}(?: \d{3})+(?:[.,]\d+)?(?![\d.,]| ?- ?\d{1,3}(?![\d]| \d{3}))/y;
 const NUMBER = /(?:(?<![\p{L}\p{N}.%)])[-+])?(?:\d+(?:[.,'’]\d+)*|[.,]\d+)/uy;
 const GRADE = /[1-4]\+(?![\d\p{L}])|\+[1-4]\+/uy;
-const POWER_OF_TEN = /[xX×*] ?(?:10|E\d)|10(?:[\^*Ee~]\d|[²³⁶⁹¹]|(?:[369]|12)\/\p{L}| (?:[369]|12) ?\/)|1000\//uy;
+const POWER_OF_TEN =
+  /[xX×] ?(?:10|E\d)|\* ?10[\^*Ee³⁶⁹]|10(?:[\^*Ee~]\d|[²³⁶⁹¹]|(?:[369]|12)\/\p{L}| (?:[369]|12) ?\/)|1000\//uy;
 const MARK = /[<>≤≥](?: ?(?:or|ou|o|\/) ?=| ?=)?|\++(?:\/-)?|-+|\*+|!+|\.{2,3}|[↑↓▲▼⬆⬇]+|[~#%]/iy;
 /** Stops short of a decimal number that lost the space before it. */
 const WORD = /[\p{L}\p{N}][\p{L}\p{M}]*(?:-?(?!\d+[.,]\d)\d+[\p{L}\p{M}]*|\d(?=\p{L}))*(?:(?<=\p{L})\+{1,2}(?!\d))?/uy;
 const WORD_WITH_DIGITS = /\d+(?:[.,]\d+(?=-\p{Lu}|\p{L})|)-?\p{L}[\p{L}\p{M}\p{N}]*/uy;
 /** A telephone or file number. */
 const CODE = /\d+(?:-\d+){2,}(?![.,]?\d)|0\d+-\d{3,}/y;
-const UNIT_END = /(?<=[^\s()\]])(?:[\s)\],;:(]|\.?$)|(?<=[lL%])[\d<>]/g;
+const UNIT_END = /(?<=[^\s()\]])(?:[\s)\],;:([]|\.?$)|(?<=[lL%])[\d<>]/g;
 const UNIT_SHAPE = /[\p{L}\d^*~.%]*\/[\p{L}][\p{L}\p{N}./^]*(?![^\s)\],;])/uy;
 
 function endOf(pattern: RegExp, text: string, start: number): number | undefined {
@@ -94,7 +95,7 @@ function numericAt(cursor: Cursor): Lexeme | undefined {
   if (!wordEnd || endOf(POWER_OF_TEN, text, end) || unitAt({ ...cursor, start: end, previous: number })) return number;
   // `25-OH` and `1ère` are words; `12H` and `3to5` start with a number.
   const isFlagged = /^(?:[HL]{1,2}|High|Low)$/.test(text.slice(end, wordEnd));
-  const isLinked = /^(?:to|a|à|bis|até)\d/.test(text.slice(end));
+  const isLinked = /^(?:to|a|à|bis|até) ?\d/.test(text.slice(end));
   return isFlagged || isLinked || has(previous, "to", "under", "over") ? number : lexeme("word", wordEnd);
 }
 

@@ -1,3 +1,4 @@
+import { labelLike } from "../languages/vocabulary";
 import type { Word } from "../types";
 
 /** One spelling for the dashes, the full-width forms that OCR gives, and the ligatures of a text layer. */
@@ -18,4 +19,11 @@ const NUMERAL_WITH_LETTERS = /^[(<>]?(?=.*\d)(?=.*[OolI])(?:[\dOolI]+[.,-])*[\dO
 export function repairDigits(word: Word): Word {
   if (word.text.length < 3 || !NUMERAL_WITH_LETTERS.test(word.text)) return word;
   return { ...word, text: word.text.replace(/[OolI]/g, (letter) => DIGITS[letter]!), secondRead: word.text };
+}
+
+/** Restores a label with one misread letter, such as `Vatue` or `Collction`. */
+export function repairLabel(word: Word): Word {
+  const [letters] = /^\p{L}{5,}/u.exec(word.text) ?? [];
+  const label = letters && labelLike(letters);
+  return label ? { ...word, text: word.text.replace(letters, label) } : word;
 }

@@ -31,7 +31,7 @@ const isColonRange = (token: Token) =>
 const isLimits = (token: Token) =>
   (isRange(token) && !isAgeSpan(token) && roleAt(token) !== "previous") || isColonRange(token);
 
-function labelOf(range: Token, run: Token[], above: Token[]): Token[] {
+function labelOf(range: Token, run: Token[], above: Token[], hasValue: boolean): Token[] {
   const cells = byCell(run);
   const own = cells.find((tokens) => tokens.includes(range))!;
   const at = own.indexOf(range);
@@ -44,7 +44,7 @@ function labelOf(range: Token, run: Token[], above: Token[]): Token[] {
   if (isLabel(inCell)) return inCell;
 
   // Beside a value, a lone "High" is its flag.
-  const hasValue = run.some((token) => is(token, "number") && !beside(token, -1));
+
   const isApart = (tokens: Token[] | undefined) =>
     isLabel(tokens) &&
     !(hasValue && isFlag(tokens![0]) && !tokens![0]!.cell.text.endsWith(":") && roleAt(tokens![0]!) !== "range");
@@ -85,7 +85,13 @@ export function rangesIn(lines: Token[][], values: Token[]): PrintedRange[] {
       .map((token): PrintedRange => {
         const above = index > 1 ? lines[index - 1]! : [];
         const damaged = /\d[-.,]$/.test(token.cell.text.slice(0, token.start));
-        return { tokens: [token], low: token.low, high: token.high, damaged, label: labelOf(token, run, above) };
+        return {
+          tokens: [token],
+          low: token.low,
+          high: token.high,
+          damaged,
+          label: labelOf(token, run, above, index === 0),
+        };
       }),
   );
   const own = ranges.find(({ tokens }) => lines[0]!.includes(tokens[0]!));

@@ -3,6 +3,7 @@ import { doubtsAbout } from "../doubts";
 import { around } from "../layout/geometry";
 import { isFlag, isNumeric, isValueLabel } from "../layout/kinds";
 import { has, is, lineOf, textOf, type Token } from "../layout/model";
+import { isNameless } from "../layout/nameless";
 import { nameOf } from "../layout/naming";
 import { applicableRange } from "./bands";
 import type { Measurement } from "./measurements";
@@ -17,6 +18,8 @@ import { unitFromOcr } from "./units";
 export interface Surroundings {
   patient: Patient;
   decimalMark: DecimalMark | undefined;
+  /** The units that other rows print. */
+  units: string[];
   specimen: Specimen;
   testDate: string | null;
 }
@@ -52,14 +55,16 @@ function rangeTextOf(ranges: PrintedRange[]): string | null {
   return ranges.map(ranges.length > 1 ? labelled : limits).join("; ") || null;
 }
 
-export function rowOf(measurement: Measurement, { patient, decimalMark, specimen, testDate }: Surroundings): ReadRow {
+export function rowOf(measurement: Measurement, surroundings: Surroundings): ReadRow {
+  const { patient, decimalMark, units, specimen, testDate } = surroundings;
   const { candidate, value, ranges, flag } = measurement;
   const { page } = lineOf(candidate);
   const isOcr = page.source === "ocr";
-  const rawName = isOcr ? nameFromOcr(nameOf(candidate)) : nameOf(candidate);
+  const printedName = isNameless(candidate) ? "Unnamed result" : nameOf(candidate);
+  const rawName = isOcr ? nameFromOcr(printedName) : printedName;
   const tests = testsFor(rawName);
   const printedUnit = measurement.unit.length === 1 ? measurement.unit[0]!.text : textOf(measurement.unit);
-  const unit = (isOcr && printedUnit ? unitFromOcr(printedUnit, tests) : printedUnit) || null;
+  const unit = (isOcr && printedUnit ? unitFromOcr(printedUnit, tests, units) : printedUnit) || null;
   const range = applicableRange(ranges, value, patient);
   const { ambiguousNumeral, ...numbers } = quantitiesOf(value, range, unit, decimalMark);
   const shown = [...candidate.name.flat(), value, ...measurement.unit, ...(range?.tokens ?? [])];

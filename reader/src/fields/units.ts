@@ -1,20 +1,22 @@
-import { foldText, repairUnit, sameUnit, unitKey, type CatalogueTest } from "@lab-tracker/core";
+import { foldText, isUnit, repairUnit, sameUnit, unitKey, type CatalogueTest } from "@lab-tracker/core";
 import { distance } from "fastest-levenshtein";
 import { best } from "../weighing";
+import { remembered } from "./remembered";
 
 /** Doses, lengths and speeds. */
 const EVERYDAY_UNIT = /^(?:[mµμuk]?g|mcg|cm|m[lL]|IU|UI|IE|kg\/m.|°C|min|c?m\/s(?:ec)?|m[lL]\/m2|mg\/kg|minutes)$/;
 const MOST_MISREAD_LETTERS = 2;
 
-export const isRepairableUnit = (text: string) => repairUnit(text) !== null;
+export const isKnownUnit = remembered(isUnit);
+export const isRepairableUnit = remembered((text) => repairUnit(text) !== null);
 
 /** From -1 to 1: how strongly a unit says that its number is a laboratory result. */
-export function unitStrength(text: string): number {
+export const unitStrength = remembered((text): number => {
   const unit = repairUnit(text);
   if (unit === null) return 0.6;
   if (EVERYDAY_UNIT.test(unit)) return -0.4;
   return /\/|^1e-15 l$|^1e-12 g$/.test(unitKey(unit)) ? 1 : 0.3;
-}
+});
 
 export const isUsualUnit = (unit: string, tests: CatalogueTest[]) =>
   tests.some(({ units }) => units.some((usual) => sameUnit(usual, unit)));
@@ -26,18 +28,24 @@ const outline = (unit: string) =>
     .replace(/^[x×*]|[\s^~.]/g, "")
     .replace(/[1i|/!]/g, "l");
 
-/** Whether a repair only chose among strokes that look the same, as in `g/1`. */
-export const looksTheSame = (read: string, repaired: string) => outline(read) === outline(repaired);
+/** Whether a repair only chose among strokes that look the same, as in `g/1`, or restored a last one. */
+export const looksTheSame = (read: string, repaired: string) =>
+  [outline(read), `${outline(read)}l`].includes(outline(repaired));
 
 /** The unit that OCR text stands for: itself, a look-alike, or the usual unit of the test that it nearly spells. */
-export function unitFromOcr(text: string, tests: CatalogueTest[]): string {
+export function unitFromOcr(text: string, tests: CatalogueTest[], printedElsewhere: string[]): string {
   const usual = tests.flatMap(({ units }) => units);
   const repaired = repairUnit(text, usual);
   // A whole unit is believed even where it is unusual: mg/L must never become mg/dL.
   const isWhole = repaired !== null && /[/%]/.test(repaired) && !/10\^?[36³⁶]\/[lL]$/.test(repaired);
   if (repaired !== null && (isWhole || isUsualUnit(repaired, tests))) return repaired;
   const slips = (unit: string) => distance(outline(text), outline(unit));
-  const near = usual.filter((unit) => slips(unit) <= Math.min(MOST_MISREAD_LETTERS, outline(unit).length - 1));
+  const likely = [...printedElsewhere.filter((unit) => tests.length === 0 || isUsualUnit(unit, tests)), ...usual];
+  // A test with one unit leaves no choice, however little of it was read.
+  const hasOneUnit = usual.length > 0 && usual.every((unit) => sameUnit(unit, usual[0]));
+  const near = likely.filter(
+    (unit) => slips(unit) <= Math.min(MOST_MISREAD_LETTERS, outline(unit).length - Number(!hasOneUnit)),
+  );
   return best(near, (unit) => -slips(unit)) ?? repaired ?? text;
 }
 

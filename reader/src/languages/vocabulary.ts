@@ -1,4 +1,5 @@
 import { foldText } from "@lab-tracker/core";
+import { distance } from "fastest-levenshtein";
 import { dutch } from "./dutch";
 import { english } from "./english";
 import { french } from "./french";
@@ -50,3 +51,17 @@ export function phraseAt(text: string, start: number): { end: number; terms: Ter
 
 /** From 1 to 12. */
 export const monthNamed = (word: string) => monthsByKey.get(keyOf(word));
+
+const LABEL_TERMS: Term[] = ["valueHeading", "rangeHeading", "previousHeading", "collectedDate"];
+const labels = [...termsByKey]
+  .filter(([key, terms]) => key.length >= 5 && terms.some((term) => LABEL_TERMS.includes(term)))
+  .map(([key]) => key);
+
+/** The label that an unknown word spells but for one letter after its first. */
+export function labelLike(word: string): string | undefined {
+  const key = keyOf(word);
+  if (keyStarts.has(key)) return undefined;
+  return labels.find(
+    (label) => label[0] === key[0] && Math.abs(label.length - key.length) <= 1 && distance(label, key) === 1,
+  );
+}

@@ -87,5 +87,5 @@ export function columnFinder(sureDrafts: Draft[]): ColumnFinder {
 
 /** From 0 to 1: how strongly either source speaks for any of these roles. */
 export function support({ header, neighbours }: ColumnEvidence, ...roles: Role[]): number {
-  return Math.max(...roles.flatMap((role) => [header[role] ?? 0, neighbours[role] ?? 0]));
+  return roles.reduce((most, role) => Math.max(most, header[role] ?? 0, neighbours[role] ?? 0), 0);
 }

@@ -18,33 +18,29 @@ import { has, is, lineOf, mentions, type Draft, type Token } from "./model";
 import { nameOf } from "./naming";
 import { standsApart } from "./values";
 
-/** What speaks for and against a draft being a result. */
-const WEIGHTS = {
-  familiarName: 3,
-  laboratoryUnit: 2.5,
-  range: 2,
-  verdict: 2.5,
-  flag: 0.5,
+// What speaks for and against a draft being a result.
+const NAME_WEIGHTS = { familiarName: 3, detailName: -5, bandName: -3, sentenceBefore: -3.5 };
+const LABORATORY_WEIGHTS = { laboratoryUnit: 2.5, range: 2, verdict: 2.5 };
+const VALUE_WEIGHTS = {
   labelledValue: 2.5,
-  underValueHeading: 1,
-  underBothHeadings: 1.25,
-  alignedWithSureRows: 2.5,
+  flag: 0.5,
   standsApart: 0.5,
-
-  detailName: -5,
-  bandName: -3,
-  sentenceBefore: -3.5,
   sentenceAfter: -3,
-  valueInName: -1,
+  endsSentence: -3,
   limitAsValue: -3,
   wordedLimit: -4,
-  endsSentence: -2,
   bandTable: -7,
   unknownText: -3,
   wordsWithUnit: -3,
   code: -6,
-  outsideValueColumn: -2.5,
   dose: -5,
+};
+const PLACE_WEIGHTS = {
+  underValueHeading: 1,
+  underBothHeadings: 1.25,
+  alignedWithSureRows: 2.5,
+  valueInName: -1,
+  outsideValueColumn: -2.5,
 };
 
 /** Below this a draft is no result. */
@@ -113,7 +109,9 @@ function valueSigns(draft: Draft, hasRange: boolean) {
     // In `below 5` or `HDL < 40 (but > 60)` the limit is advice.
     wordedLimit: isRange(value) && !opensCell(value) && (/\p{L}{2}/u.test(value.text) || plainTail.length > 1),
     endsSentence:
-      /\.$/.test(value.cell.text) && value.cell === name[0]![0]!.cell && value.cell.text.length > SHORT_LINE,
+      /\.$/.test(value.cell.text) &&
+      value.cell === name[0]![0]!.cell &&
+      (value.cell.text.length > SHORT_LINE || /^\p{Ll}{3}/u.test(value.cell.text)),
     bandTable: isRange(value) && fields.filter((token) => token !== value && isRange(token)).length > 1,
     unknownText: isUnknown,
     // Words are not measured in units, though garbled digits are.
@@ -149,13 +147,12 @@ export function evidenceFor(draft: Draft, findColumn: ColumnFinder): number {
   // An odd name matters less in a row that is complete.
   const isComplete = laboratory.range && (place.alignedWithSureRows > 0.9 || laboratory.laboratoryUnit > 0);
   const oddness = isComplete && is(draft.value, "number") ? 0.5 : 1;
-  return weigh(WEIGHTS, {
-    ...name,
-    ...laboratory,
-    ...place,
-    ...valueSigns(draft, laboratory.range),
-    detailName: name.detailName * oddness,
-    sentenceBefore: name.sentenceBefore * oddness,
-    valueInName: place.valueInName && !laboratory.range && name.familiarName < 1,
-  });
+  const oddName = { ...name, detailName: name.detailName * oddness, sentenceBefore: name.sentenceBefore * oddness };
+  const valueInName = place.valueInName && !laboratory.range && name.familiarName < 1;
+  return (
+    weigh(NAME_WEIGHTS, oddName) +
+    weigh(LABORATORY_WEIGHTS, laboratory) +
+    weigh(VALUE_WEIGHTS, valueSigns(draft, laboratory.range)) +
+    weigh(PLACE_WEIGHTS, { ...place, valueInName })
+  );
 }

@@ -8,8 +8,9 @@ import { nameIn } from "./naming";
 /** How many lines of units and ranges may stand between the names and the first date. */
 const HEADER_DEPTH = 3;
 
+const holdsNumber = ({ tokens }: Cell) => is(tokens[0], "number", "bound");
 const isDated = ({ cells, tokens }: Line) =>
-  is(tokens[0], "date") && cells.slice(1).some((cell) => is(cell.tokens[0], "number"));
+  is(tokens[0], "date") && cells.slice(1).some(holdsNumber) && !cells.some(isKnown);
 const isKnown = ({ tokens }: Cell) => testsFor(textOf(nameIn(tokens))).length > 0;
 
 function draftsUnder(names: Line, notes: Line[], row: Line): Draft[] {
@@ -39,7 +40,9 @@ export function flowsheetDrafts(lines: Line[]): Draft[] {
   return lines.flatMap((line, first) => {
     if (!isDated(line) || (first > 0 && isDated(lines[first - 1]!))) return [];
     const above = lines.slice(Math.max(0, first - HEADER_DEPTH - 1), first);
-    const at = above.findLastIndex(({ cells }) => cells.filter(isKnown).length > Math.max(1, cells.length / 2 - 1));
+    const at = above.findLastIndex(
+      ({ cells }) => !cells.some(holdsNumber) && cells.filter(isKnown).length > Math.max(1, cells.length / 2 - 1),
+    );
     if (at < 0) return [];
     const end = lines.findIndex((other, index) => index > first && !isDated(other));
     return lines

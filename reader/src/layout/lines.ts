@@ -1,13 +1,13 @@
-import { isUnit } from "@lab-tracker/core";
-import { isRepairableUnit } from "../fields/units";
+import { isKnownTest } from "../fields/names";
+import { isKnownUnit, isRepairableUnit } from "../fields/units";
 import { phraseAt } from "../languages/vocabulary";
 import { overlapOf } from "./geometry";
 import { cutLists } from "./lists";
 import { lex } from "../fields/lexer";
-import { plainCharacters, repairDigits } from "../fields/look-alikes";
+import { plainCharacters, repairDigits, repairLabel } from "../fields/look-alikes";
 import type { PageWords } from "../types";
 import { median } from "../weighing";
-import type { Cell, Line, Token } from "./model";
+import { has, is, type Cell, type Lexeme, type Line, type Token } from "./model";
 import { phraseLines, phraseOf, type Phrase } from "./phrases";
 
 const textOf = (phrase: Phrase | undefined) => phrase?.words.map(({ text }) => text).join(" ") ?? "";
@@ -69,6 +69,14 @@ function joinWrappedRanges(lines: Phrase[][]) {
   }
 }
 
+/** In a cell that is a test's whole name, as `CA 19-9` or `C-Reactive Protein` is, nothing is a value. */
+function lexemesOf(text: string, { source }: PageWords): Lexeme[] {
+  const lexemes = lex(text, source === "ocr" ? isRepairableUnit : isKnownUnit);
+  const isValueLike = (lexeme: Lexeme) => !is(lexeme, "word", "unit", "mark") || has(lexeme, "verdict", "description");
+  if (lexemes.length < 2 || !lexemes.some(isValueLike) || !isKnownTest(text)) return lexemes;
+  return lexemes.map((lexeme) => (isValueLike(lexeme) ? { ...lexeme, kind: "word", terms: [] } : lexeme));
+}
+
 function cellOf(phrase: Phrase, line: Line): Cell {
   const { words, left, top, right, bottom, size } = phrase;
   const text = textOf(phrase);
@@ -78,29 +86,27 @@ function cellOf(phrase: Phrase, line: Line): Cell {
   const xAt = ({ word, start }: (typeof spans)[number], position: number) =>
     word.left + ((word.right - word.left) * (position - start)) / word.text.length;
 
-  cell.tokens = lex(text, line.page.source === "ocr" ? isRepairableUnit : isUnit).map(
-    ({ kind, start, end, terms, low, high }): Token => {
-      const covered = spans.filter((span) => span.start < end && span.end > start);
-      const [first, last] = [covered[0]!, covered.at(-1)!];
-      const opened = Math.max(text.lastIndexOf("(", start), text.lastIndexOf("[", start));
-      return {
-        kind,
-        start,
-        end,
-        terms,
-        low,
-        high,
-        cell,
-        text: text.slice(start, end),
-        words: covered.map(({ word }) => word),
-        bracketed: opened > Math.max(text.lastIndexOf(")", start), text.lastIndexOf("]", start)),
-        left: first === last ? xAt(first, start) : Math.min(xAt(first, start), last.word.left),
-        right: Math.max(xAt(last, end), first === last ? -Infinity : first.word.right),
-        top: first.word.top,
-        bottom: first.word.bottom,
-      };
-    },
-  );
+  cell.tokens = lexemesOf(text, line.page).map(({ kind, start, end, terms, low, high }): Token => {
+    const covered = spans.filter((span) => span.start < end && span.end > start);
+    const [first, last] = [covered[0]!, covered.at(-1)!];
+    const opened = Math.max(text.lastIndexOf("(", start), text.lastIndexOf("[", start));
+    return {
+      kind,
+      start,
+      end,
+      terms,
+      low,
+      high,
+      cell,
+      text: text.slice(start, end),
+      words: covered.map(({ word }) => word),
+      bracketed: opened > Math.max(text.lastIndexOf(")", start), text.lastIndexOf("]", start)),
+      left: first === last ? xAt(first, start) : Math.min(xAt(first, start), last.word.left),
+      right: Math.max(xAt(last, end), first === last ? -Infinity : first.word.right),
+      top: first.word.top,
+      bottom: first.word.bottom,
+    };
+  });
   return cell;
 }
 
@@ -109,7 +115,7 @@ export function linesOf(page: PageWords): Line[] {
   const words = page.words
     .map((word) => ({ ...word, text: plainCharacters(word.text) }))
     .filter(({ text }) => text !== "")
-    .map((word) => (page.source === "ocr" ? repairDigits(word) : word));
+    .map((word) => (page.source === "ocr" ? repairLabel(repairDigits(word)) : word));
   const rows = phraseLines({ ...page, words }).map(withSpreadRangesJoined);
   joinWrappedRanges(rows);
   const lines = rows.map((phrases) => {

@@ -3,7 +3,7 @@ import { isRepairableUnit } from "../fields/units";
 import { endsInColon, isFlag, isNumeric, isPlainWord, isRange, isTextResult, isUnit } from "./kinds";
 import { has, is, textOf, type Draft, type Token } from "./model";
 
-const TIME_POINT = /^(?:\+?\d{1,3} ?(?:['’′]|min\p{L}*\.?|h|hrs?|hours?)|\d\d?:\d\d)$/iu;
+const TIME_POINT = /^(?:\+?\d{1,3} ?(?:['’′]|[Mm]in\p{L}*\.?|MIN|h|[Hh]rs?|[Hh]ours?)|\d\d?:\d\d)$/u;
 
 export const nameOf = (draft: Draft) => tidyName(draft.name.map(textOf).join(" "));
 

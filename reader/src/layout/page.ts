@@ -6,6 +6,7 @@ import { flowsheetDrafts } from "./flowsheets";
 import { fragmentsOf } from "./fragments";
 import { isRange, isUnit, opensCell } from "./kinds";
 import { is, lineOf, type Draft, type Line, type Token } from "./model";
+import { namelessDrafts } from "./nameless";
 import { stackedDrafts } from "./stacks";
 import { nameTimePoints } from "./time-points";
 import { joinWrappedNames } from "./wraps";
@@ -65,6 +66,7 @@ export function candidatesOn(pageLines: Line[]): Candidate[] {
   const stacked = stackedDrafts(leftOver(fragments, drafts), drafts, bySureLines);
   drafts.push(...stacked);
   joinWrappedNames(drafts, leftOver(fragments, drafts));
+  drafts.push(...namelessDrafts(leftOver(fragments, drafts), drafts, bySureLines));
   attachLooseFields(drafts, leftOver(fragments, drafts));
   const headings = leftOver(fragments, drafts);
 

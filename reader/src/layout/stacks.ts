@@ -2,9 +2,9 @@ import { familiarity } from "../fields/names";
 import { weigh } from "../weighing";
 import { support, type ColumnFinder } from "./columns";
 import { around, centreOf, levelOf, overlapOf } from "./geometry";
-import { isBlank, isRange, isUnit, isValueLabel, nextField } from "./kinds";
+import { isBlank, isFlag, isRange, isUnit, isValueLabel, nextField } from "./kinds";
 import { looseValues, type LooseValue } from "./loose-values";
-import { byCell, has, is, lineOf, mentions, textOf, type Cell, type Draft, type Token } from "./model";
+import { beside, byCell, has, is, lineOf, mentions, textOf, type Cell, type Draft, type Token } from "./model";
 import { isNaming, nameIn } from "./naming";
 
 /** What speaks for and against a name and a value on different lines belonging together. */
@@ -21,7 +21,10 @@ const WEIGHTS = {
   abreast: 3,
   /** For each height of the type between the two. */
   distance: -0.45,
-  nameBelow: -1.5,
+  nameBelow: -1,
+  /** OCR reads a pointer or an icon as a digit. */
+  strayDigit: -2.5,
+  flagged: 1,
   otherNameBetween: -2,
   detailName: -4,
   repeatsLimit: -3,
@@ -69,6 +72,16 @@ function reaches(name: LooseName, { value }: LooseValue, { names, drafts }: Scen
   return !names.some((other) => isNearer(other.cell)) && !drafts.some(blocks);
 }
 
+/** A bar under a range has the range's limits at its ends. */
+function isMarkedOnScale(range: Token, value: Token): boolean {
+  const limits = [range.low ?? [], range.high ?? []].flat();
+  const onLine = value.cell.line.tokens.map(({ text }) => text);
+  const isNear = Math.abs(levelOf(range) - levelOf(value)) < FARTHEST_ABOVE * value.cell.size;
+  return (
+    isNear && limits.includes(value.text) && range.low !== range.high && limits.every((limit) => onLine.includes(limit))
+  );
+}
+
 function scoreOf(
   name: LooseName,
   { value, fragment, labelled }: LooseValue,
@@ -79,7 +92,6 @@ function scoreOf(
   const rise = riseOf(name, value);
   const labelledName = has(cell.line.tokens[cell.line.tokens.indexOf(tokens[0]!) - 1], "nameHeading");
   const isDetail = mentions(tokens, "detail", "method", "remark", "otherHeading") || /^\(|: ?\S/.test(textOf(tokens));
-  const isNear = (limit: Token) => Math.abs(levelOf(limit) - levelOf(value)) < FARTHEST_ABOVE * cell.size;
   return weigh(WEIGHTS, {
     familiarName,
     labelledName,
@@ -95,10 +107,11 @@ function scoreOf(
     abreast: Math.abs(rise) < ABREAST && (!labelled || familiarName === 1),
     distance: Math.abs(rise),
     nameBelow: rise < -ABREAST,
+    strayDigit: value.cell.text.length === 1 && value.cell.line.page.source === "ocr",
+    flagged: isFlag(beside(value, 1)),
     otherNameBetween: rivals.some((other) => other.familiarName === 1 && isBetween(other.cell, cell, value.cell)),
     detailName: familiarName < 1 && isDetail,
-    repeatsLimit:
-      !labelled && scene.limits.some((limit) => [limit.low, limit.high].includes(value.text) && isNear(limit)),
+    repeatsLimit: !labelled && scene.limits.some((limit) => isMarkedOnScale(limit, value)),
   });
 }
 

@@ -2,7 +2,7 @@ import { familiarity, isKnownTest } from "../fields/names";
 import { best, median, weigh } from "../weighing";
 import { nameIn, nameOf } from "./naming";
 import { levelOf, overlapOf } from "./geometry";
-import { isNumeric, isPlainWord, isRange } from "./kinds";
+import { isNumeric, isPlainWord, isRange, isUnit } from "./kinds";
 import { byCell, has, is, lineOf, mentions, textOf, type Cell, type Draft, type Token } from "./model";
 
 /** What speaks for and against two lines being one name. */
@@ -24,6 +24,7 @@ const WEIGHTS = {
   sentence: -4,
   label: -8,
   ownRow: -6,
+  unit: -8,
 };
 const LEAST_SCORE = 1.75;
 /** In heights of the type. */
@@ -88,6 +89,7 @@ function wrapScore(draft: Draft, part: Token[], table: Table): number {
     otherType: upperCell.bold !== lowerCell.bold || Math.abs(upperCell.size - lowerCell.size) > tolerance * size,
     method: isMethod || (isAbove && partText.startsWith("(")),
     ownRow: startsRow(part[0]!.cell, draft),
+    unit: part.every(isUnit) && (partText.includes("/") || !draft.fields.some(isUnit)),
     alreadyKnown: !wholeIsKnown && familiarity(name) === 1,
     partIsKnown: !wholeIsKnown && isKnownTest(partText),
     heading:
