@@ -1,4 +1,4 @@
-import { BAND_TERMS, isPlainWord } from "../layout/kinds";
+import { BAND_TERMS, endsInColon, isPlainWord } from "../layout/kinds";
 import { has, mentions, type Token } from "../layout/model";
 import { weigh } from "../weighing";
 import type { Patient } from "./patient";
@@ -30,7 +30,11 @@ function fitOf(range: PrintedRange, isFirst: boolean, { sex, age }: Patient): nu
   const forSex = (["male", "female"] as const).filter((term) => mentions(label, term));
   const ageFit = fitsAge(label, age);
   const unusual = label.some((token) => has(token, "otherBand") && !has(token, "usualBand"));
-  const isPlain = label.every((token) => !isPlainWord(token) || has(token, "method"));
+  const isPlain = label.every(
+    (token) =>
+      (!isPlainWord(token) && !(token.text.length === 1 && token.text !== "N" && endsInColon(token))) ||
+      has(token, "method"),
+  );
   return weigh(WEIGHTS, {
     usual: !unusual && mentions(label, "usualBand"),
     unusual,
@@ -39,15 +43,18 @@ function fitOf(range: PrintedRange, isFirst: boolean, { sex, age }: Patient): nu
     ownAge: ageFit === true,
     otherAge: ageFit === false,
     subgroup: mentions(label, "subgroup"),
-    general: isFirst && isPlain && !mentions(label, ...BAND_TERMS),
+    general: (isFirst || mentions(label, "rangeHeading")) && isPlain && !mentions(label, ...BAND_TERMS),
   });
 }
 
 /** Of several ranges, the one that applies to the patient. None, if the report does not single one out. */
 export function applicableRange(ranges: PrintedRange[], value: Token, patient: Patient): PrintedRange | undefined {
   if (ranges.length === 1 && ranges[0]!.tokens[0]!.cell.line === value.cell.line) return ranges[0];
+  // Beside H for "hombre", M is for "mujer".
+  const hasUnclearSexes = ranges.some(({ label }) => label.some((token) => token.text === "H" && endsInColon(token)));
+  const known = hasUnclearSexes ? { age: patient.age } : patient;
   const [first, second] = ranges
-    .map((range, index) => ({ range, fit: fitOf(range, index === 0, patient) }))
+    .map((range, index) => ({ range, fit: fitOf(range, index === 0, known) }))
     .sort((a, b) => b.fit - a.fit);
   if (!first || first.fit < 0) return undefined;
   return !second || first.fit > second.fit ? first.range : undefined;

@@ -1,12 +1,13 @@
 import { roleAt } from "../layout/columns";
-import { isFlag, isNumeric, isTextResult, isUnit } from "../layout/kinds";
+import { endsInColon, isFlag, isNumeric, isTextResult, isUnit } from "../layout/kinds";
 import { has, type Token } from "../layout/model";
 
 /** Whether a token that could be a flag is one, and not a range's label, an expected result or an empty cell's dash. */
 function flagsValue(token: Token, value: Token): boolean {
+  if (endsInColon(token)) return false;
   if (token.cell === value.cell) return true;
   const role = roleAt(token);
-  if (role === "range" || role === "previous" || token.cell.text.endsWith(":")) return false;
+  if (role === "range" || role === "previous") return false;
   if (token.text.startsWith("-")) return role === "flag" || token.bracketed;
   if (isTextResult(token) && !isNumeric(value)) return false;
   return token.cell.tokens.every((other) => isFlag(other) || isUnit(other));

@@ -11,8 +11,9 @@ const TOKEN_START = /[\p{L}\p{N}<>≤≥%‰/*↑↓▲▼⬆⬇!+~#×-]|(?<![\p
 const RATIO = /(\d+(?:[.,]\d+)?) ?: ?(\d+(?:[.,]\d+)?)(?::\d\d)?(?: ?[ap]m\b)?|1\/\d{2,4}(?![\d/\p{L}])/iuy;
 /** Not where the group is the start of a range, as in `140 135 - 145`. */
 const SPACED_NUMBER = /[1-9]\d{0,2}(?: \d{3})+(?:[.,]\d+)?(?![\d.,]| ?- ?\d{1,3}(?![\d]| \d{3}))/y;
-const NUMBER = /(?:(?<![\p{L}\p{N}.%)])[-+])?(?:\d+(?:[.,'’]\d+)*|[.,]\d+)/uy;
-const GRADE = /[1-4]\+(?![\d\p{L}])|\+[1-4]\+/uy;
+const NUMBER = /(?:(?<![\p{L}\p{N}.%)])[-+])?(?:\d(?:\.\d+)?[eE][-+]?\d\d?(?![\d/])|\d+(?:[.,'’]\d+)*|[.,]\d+)/uy;
+/** `2+`, or under the limit of detection. */
+const GRADE = /< ?(?:[dD][lL]|LO[DQ])\b|[1-4]\+(?![\d\p{L}])|\+[1-4]\+/uy;
 const POWER_OF_TEN =
   /[xX×] ?(?:10|E\d)|\* ?10[\^*Ee³⁶⁹]|10(?:[\^*Ee~]\d|[²³⁶⁹¹]|(?:[369]|12)\/\p{L}| (?:[369]|12) ?\/)|1000\//uy;
 const MARK = /[<>≤≥](?: ?(?:or|ou|o|\/) ?=| ?=)?|\++(?:\/-)?|-+|\*+|!+|\.{2,3}|[↑↓▲▼⬆⬇]+|[~#%]/iy;
@@ -92,7 +93,13 @@ function numericAt(cursor: Cursor): Lexeme | undefined {
   if (!end) return undefined;
   const number = lexeme("number", end);
   const wordEnd = endOf(WORD_WITH_DIGITS, text, start);
-  if (!wordEnd || endOf(POWER_OF_TEN, text, end) || unitAt({ ...cursor, start: end, previous: number })) return number;
+  if (
+    !wordEnd ||
+    wordEnd <= end ||
+    endOf(POWER_OF_TEN, text, end) ||
+    unitAt({ ...cursor, start: end, previous: number })
+  )
+    return number;
   // `25-OH` and `1ère` are words; `12H` and `3to5` start with a number.
   const isFlagged = /^(?:[HL]{1,2}|High|Low)$/.test(text.slice(end, wordEnd));
   const isLinked = /^(?:to|a|à|bis|até) ?\d/.test(text.slice(end));

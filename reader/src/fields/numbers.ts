@@ -34,6 +34,7 @@ const WELL_FORMED = /^[-+]?(?:\d*|\d{1,3}(?:[.,'’ ]\d{2,3})*[.,'’ ]\d{3})(?:
 
 /** The mark matters only for an ambiguous numeral. Null for one that no convention explains, such as `1.2.3`. */
 export function parseNumeral(numeral: string, mark: DecimalMark): number | null {
+  if (/e/i.test(numeral)) return Number(numeral);
   const decimal = markProvenBy(numeral) ?? mark;
   const [whole = "", fraction = "0"] = numeral.split(decimal);
   if (!WELL_FORMED.test(numeral) || !/^[-+]?\d*$|\D\d{3}$/.test(whole)) return null;

@@ -1,4 +1,4 @@
-import { roleAt } from "../layout/columns";
+import { columnOf, roleAt } from "../layout/columns";
 import { overlapOf } from "../layout/geometry";
 import { BAND_TERMS, isFlag, isRange } from "../layout/kinds";
 import { beside, byCell, has, is, mentions, type Token } from "../layout/model";
@@ -50,7 +50,9 @@ function labelOf(range: Token, run: Token[], above: Token[], hasValue: boolean):
     !(hasValue && isFlag(tokens![0]) && !tokens![0]!.cell.text.endsWith(":") && roleAt(tokens![0]!) !== "range");
   const [left, right] = [cells[cells.indexOf(own) - 1], cells[cells.indexOf(own) + 1]];
   const over = byCell(above).find((tokens) => overlapOf(tokens[0]!.cell, range) > 0 && !tokens.some(isLimits));
-  return [left, right, over].find(isApart) ?? inCell;
+  const heading = hasValue ? columnOf(range)?.tokens : undefined;
+  const hasSiblings = cells.filter((tokens) => tokens.some(isLimits)).length > 1;
+  return [left, right, over].find(isApart) ?? (hasSiblings && heading ? heading : inCell);
 }
 
 /** Limits in columns of their own, with no dash between them. */

@@ -79,15 +79,23 @@ function closerOrder(dates: PrintedDate[]): DateOrder | undefined {
   return close.length === 1 ? close[0] : undefined;
 }
 
+const positionOf = ({ page, index }: Line) => page.number * 1e4 + index;
+
 /** In a file of several reports or samples, the collection date nearest before the line on its page, or else after. */
 function sectionDate(line: Line, collected: PrintedDate[], resultLines: Line[]): Token | undefined {
-  const position = ({ page, index }: Line) => page.number * 1e4 + index;
-  const at = ({ token }: PrintedDate) => position(token.cell.line);
-  const datesFollow = at(collected[0]!) > position(resultLines[0]!);
+  const at = ({ token }: PrintedDate) => positionOf(token.cell.line);
+  const datesFollow = at(collected[0]!) > positionOf(resultLines[0]!);
   const found = datesFollow
-    ? collected.find((date) => at(date) >= position(line))
-    : collected.findLast((date) => at(date) <= position(line));
+    ? collected.find((date) => at(date) >= positionOf(line))
+    : collected.findLast((date) => at(date) <= positionOf(line));
   return found?.token;
+}
+
+/** A column of dates may print each date only on the first of its rows. */
+function dateAbove(line: Line, measurements: Measurement[]): Token | undefined {
+  if (!line.columns.some(({ role }) => role === "date")) return undefined;
+  const isAbove = (other: Line) => other.columns === line.columns && positionOf(other) < positionOf(line);
+  return measurements.findLast(({ date }) => date && !date.cell.line.isHeader && isAbove(date.cell.line))?.date;
 }
 
 export function calendarOf(lines: Line[], measurements: Measurement[], locale: string): Calendar {
@@ -137,7 +145,10 @@ export function calendarOf(lines: Line[], measurements: Measurement[], locale: s
     date,
     doubt,
     dateOf({ value, date: own }) {
-      const token = own ?? (hasSections ? sectionDate(value.cell.line, collected, resultLines) : undefined);
+      const token =
+        own ??
+        dateAbove(value.cell.line, measurements) ??
+        (hasSections ? sectionDate(value.cell.line, collected, resultLines) : undefined);
       return token ? read(token) : date;
     },
   };

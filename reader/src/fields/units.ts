@@ -4,7 +4,8 @@ import { best } from "../weighing";
 import { remembered } from "./remembered";
 
 /** Doses, lengths and speeds. */
-const EVERYDAY_UNIT = /^(?:[mµμuk]?g|mcg|cm|m[lL]|IU|UI|IE|kg\/m.|°C|min|c?m\/s(?:ec)?|m[lL]\/m2|mg\/kg|minutes)$/;
+const EVERYDAY_UNIT =
+  /^(?:[mµμuk]?g|mcg|cm|m[lL]|IU|UI|IE|kg\/m.|°C|min|c?m\/s(?:ec)?|m[lL]\/m2|mg\/kg|minutes|\/min|bpm|ms|cm2|cm²)$/;
 const MOST_MISREAD_LETTERS = 2;
 
 export const isKnownUnit = remembered(isUnit);

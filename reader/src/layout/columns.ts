@@ -29,9 +29,11 @@ export const roleAt = (token: Token) => headerRole(columnOf(token));
 
 export const isPrevious = (token: Token) => roleAt(token) === "previous" && overlapOf(columnOf(token)!, token.cell) > 0;
 
-/** A column headed by a date alone holds values. */
-const headerRole = (column: Column | undefined) =>
-  column?.date && column.role !== "previous" ? "value" : column?.role;
+/** A column headed by a date, or by a unit alone, holds values. */
+export function headerRole(column: Column | undefined): Role | undefined {
+  if (column?.date) return column.role === "previous" ? "previous" : "value";
+  return column?.role ?? (column?.unit && column.tokens.length === 1 ? "value" : undefined);
+}
 
 function headerVotes(place: Rect, line: Line): Votes {
   const column = columnAt(place, line);

@@ -14,7 +14,7 @@ import {
   isValueLabel,
   opensCell,
 } from "./kinds";
-import { has, is, lineOf, mentions, type Draft, type Token } from "./model";
+import { beside, has, is, lineOf, mentions, type Draft, type Token } from "./model";
 import { nameOf } from "./naming";
 import { standsApart } from "./values";
 
@@ -34,12 +34,15 @@ const VALUE_WEIGHTS = {
   wordsWithUnit: -3,
   code: -6,
   dose: -5,
+  duration: -7,
 };
 const PLACE_WEIGHTS = {
   underValueHeading: 1,
   underBothHeadings: 1.25,
   alignedWithSureRows: 2.5,
   valueInName: -1,
+  /** Outside a column of results, `1000 IU` is a dose. */
+  everydayUnit: -3,
   outsideValueColumn: -2.5,
 };
 
@@ -67,7 +70,9 @@ function nameSigns(draft: Draft) {
   const strangeness = 1 - familiarName;
   const lowerCase = words.filter(({ text }) => /^\p{Ll}/u.test(text)).length;
   const isDetail =
-    has(words[0], "detail", "remark", "patient") || has(words.at(-1), "detail") || mentions(words, "method");
+    has(words[0], "detail", "remark", "patient") ||
+    has(words.at(-1), "detail") ||
+    (familiarName === 0 && mentions(words, "method"));
   const isLegend = /: .*=/.test(words[0]?.cell.text ?? "");
   const isSentence = words.length > LONGEST_NAME || isLegend || (lowerCase > 3 && words[0]?.cell === draft.value.cell);
   return {
@@ -105,7 +110,7 @@ function valueSigns(draft: Draft, hasRange: boolean) {
     labelledValue: isValueLabel(fields[0]),
     standsApart: standsApart(value),
     sentenceAfter: clamp((plainTail.length - 0.5) / (SENTENCE - 0.5)),
-    limitAsValue: isRange(value) && !hasRange && (isBand ? 1 : 0.6),
+    limitAsValue: isRange(value) && !hasRange && (isBand ? 1 : 0.5),
     // In `below 5` or `HDL < 40 (but > 60)` the limit is advice.
     wordedLimit: isRange(value) && !opensCell(value) && (/\p{L}{2}/u.test(value.text) || plainTail.length > 1),
     endsSentence:
@@ -118,6 +123,7 @@ function valueSigns(draft: Draft, hasRange: boolean) {
     wordsWithUnit: isUnknown && others.some(isUnit) && /\p{L}{3}/u.test(value.text),
     code: isCode(value),
     dose: mentions([...name.flat(), ...others], "dose"),
+    duration: has(beside(value, 1), "daysOrMonths", "years") && beside(value, 1)!.text.length > 1,
   };
 }
 
@@ -145,14 +151,18 @@ function placeSigns(draft: Draft, findColumn: ColumnFinder) {
 export function evidenceFor(draft: Draft, findColumn: ColumnFinder): number {
   const [name, laboratory, place] = [nameSigns(draft), laboratorySigns(draft), placeSigns(draft, findColumn)];
   // An odd name matters less in a row that is complete.
-  const isComplete = laboratory.range && (place.alignedWithSureRows > 0.9 || laboratory.laboratoryUnit > 0);
+  const isComplete =
+    laboratory.range &&
+    laboratory.laboratoryUnit >= 0 &&
+    (place.alignedWithSureRows > 0.9 || laboratory.laboratoryUnit > 0);
   const oddness = isComplete && is(draft.value, "number") ? 0.5 : 1;
   const oddName = { ...name, detailName: name.detailName * oddness, sentenceBefore: name.sentenceBefore * oddness };
+  const everydayUnit = laboratory.laboratoryUnit < 0 && !laboratory.range && place.underValueHeading < 1;
   const valueInName = place.valueInName && !laboratory.range && name.familiarName < 1;
   return (
     weigh(NAME_WEIGHTS, oddName) +
     weigh(LABORATORY_WEIGHTS, laboratory) +
     weigh(VALUE_WEIGHTS, valueSigns(draft, laboratory.range)) +
-    weigh(PLACE_WEIGHTS, { ...place, valueInName })
+    weigh(PLACE_WEIGHTS, { ...place, valueInName, everydayUnit })
   );
 }

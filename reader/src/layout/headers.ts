@@ -1,4 +1,5 @@
 import type { Term } from "../languages/language";
+import { headerRole } from "./columns";
 import { around, overlapOf } from "./geometry";
 import { isNumeric, isRange, isTextResult } from "./kinds";
 import { isNaming } from "./naming";
@@ -35,7 +36,7 @@ function columnOf(tokens: Token[]): Column {
   const isLabelled = date && tokens.some((token) => is(token, "word") && !roleOf([token]));
   const role = tokens.length > LONGEST_HEADING ? undefined : roleOf(tokens);
   // "Test result" heads values, but "Test name", "Test method" and "Test date" do not.
-  return { ...around(tokens), role, unit, date: isLabelled && !role ? undefined : date };
+  return { ...around(tokens), tokens, role, unit, date: isLabelled && !role ? undefined : date };
 }
 
 /** Narrow columns run their headings together, so a cell of nothing but headings or dates is cut up again. */
@@ -71,8 +72,8 @@ const isNamedRow = ({ cells }: Line) =>
   cells.slice(1).some(({ tokens }) => tokens.length <= 5 && (isNumeric(tokens[0]) || isTextResult(tokens[0])));
 
 function headsRoles(line: Line, columns: Column[], linesBelow: Line[]): boolean {
-  const roles = new Set(columns.map(({ role, date }) => role ?? (date && "value")));
-  const headed = columns.filter(({ role, date }) => role ?? date).length;
+  const roles = new Set(columns.map(headerRole));
+  const headed = columns.filter(headerRole).length;
   const hasLabels = line.cells.some(({ text }) => /: ?[\p{L}\d]/u.test(text.replace(/\d:\d/g, "")));
   const hasNumbers = line.cells.some(({ tokens }, index) => index > 0 && is(tokens[0], "number"));
   const telling = TELLING_ROLES.filter((role) => roles.has(role)).length;
@@ -98,6 +99,7 @@ function merged(upper: Column[], lower: Column[]): Column[] {
         role,
         date: role && !DATED_ROLES.includes(role) ? undefined : (column.date ?? other.date),
         unit: column.unit ?? other.unit,
+        tokens: [...other.tokens, ...column.tokens],
       };
       if (spansSeveral) columns.push(joined);
       else columns[columns.indexOf(other)] = { ...joined, ...around([other, column]) };

@@ -12,6 +12,7 @@ import { phraseLines, phraseOf, type Phrase } from "./phrases";
 
 const textOf = (phrase: Phrase | undefined) => phrase?.words.map(({ text }) => text).join(" ") ?? "";
 
+const LONGEST_NAME = 7;
 const LONE_NUMBER = /^[([]? ?-?\d[\d.,]*$/;
 const LINK = /^(?:[-~àa]|to|bis)$/;
 
@@ -73,7 +74,8 @@ function joinWrappedRanges(lines: Phrase[][]) {
 function lexemesOf(text: string, { source }: PageWords): Lexeme[] {
   const lexemes = lex(text, source === "ocr" ? isRepairableUnit : isKnownUnit);
   const isValueLike = (lexeme: Lexeme) => !is(lexeme, "word", "unit", "mark") || has(lexeme, "verdict", "description");
-  if (lexemes.length < 2 || !lexemes.some(isValueLike) || !isKnownTest(text)) return lexemes;
+  const mayBeName = is(lexemes[0], "word") && lexemes.length <= LONGEST_NAME && lexemes.slice(1).some(isValueLike);
+  if (!mayBeName || !isKnownTest(text)) return lexemes;
   return lexemes.map((lexeme) => (isValueLike(lexeme) ? { ...lexeme, kind: "word", terms: [] } : lexeme));
 }
 

@@ -50,6 +50,7 @@ export interface Line {
 export type Role = "name" | "value" | "previous" | "unit" | "range" | "low" | "high" | "flag" | "date" | "other";
 
 export interface Column extends Rect {
+  tokens: Token[];
   role?: Role;
   date?: Token;
   unit?: Token;

@@ -1,4 +1,5 @@
 import { familiarity } from "../fields/names";
+import type { Term } from "../languages/language";
 import { FIRM_EVIDENCE, laboratorySigns } from "./evidence";
 import { mentions, type Line } from "./model";
 import { nameOf } from "./naming";
@@ -9,22 +10,30 @@ const BARE_RESULTS = 3;
 
 const isFamiliar = (candidate: Candidate) => familiarity(nameOf(candidate)) === 1;
 
-function isUnmistakable(candidate: Candidate): boolean {
+function isUnmistakable(candidate: Candidate, listsDrugs: boolean): boolean {
   const { laboratoryUnit, range, verdict } = laboratorySigns(candidate);
   if (verdict) return true;
-  if (candidate.evidence < FIRM_EVIDENCE) return false;
+  if (candidate.evidence < FIRM_EVIDENCE || laboratoryUnit < 0) return false;
+  // Drugs come in mg/mL too.
+  if (!range && listsDrugs && !isFamiliar(candidate)) return false;
   return (
     laboratoryUnit === 1 || (range && laboratoryUnit > 0.5) || ((range || laboratoryUnit > 0) && isFamiliar(candidate))
   );
 }
 
 /** Letters, bills, scans and prescriptions have lines that could be results, but none that surely is one. */
-export function isLabReport(candidates: Candidate[], lines: Line[]): boolean {
-  if (candidates.some(isUnmistakable)) return true;
+export function isLabReport(found: Candidate[], lines: Line[]): boolean {
+  const says = (term: Term) => lines.some(({ tokens }) => mentions(tokens, term));
+  const candidates = found.filter(
+    (candidate) =>
+      !mentions(candidate.name.flat().slice(0, 1), "detail") || laboratorySigns(candidate).laboratoryUnit === 1,
+  );
+  const listsDrugs = says("dose");
+  if (candidates.some((candidate) => isUnmistakable(candidate, listsDrugs))) return true;
+  if (listsDrugs || says("billing")) return false;
   if (candidates.filter((candidate) => laboratorySigns(candidate).laboratoryUnit === 1).length >= BARE_RESULTS)
     return true;
   // An order form lists tests with their codes.
   const familiar = candidates.filter((candidate) => isFamiliar(candidate) && !/^\d{4,}$/.test(candidate.value.text));
-  const isEnough = familiar.length >= BARE_RESULTS || familiar.some(({ evidence }) => evidence >= FIRM_EVIDENCE);
-  return isEnough && !lines.some(({ tokens }) => mentions(tokens, "billing"));
+  return familiar.length >= BARE_RESULTS || familiar.some(({ evidence }) => evidence >= FIRM_EVIDENCE);
 }

@@ -51,7 +51,7 @@ const FLAG_REACH = 4;
 const isTitre = (token: Token) => is(token, "ratio") && /^1 ?[:/]/.test(token.text);
 
 function isGrade(token: Token): boolean {
-  if (!is(token, "mark") || !token.text.startsWith("+")) return false;
+  if (!is(token, "mark") || !(token.text.startsWith("+") || token.cell.text === "(-)")) return false;
   const isNear = (other: Token) => Math.abs(other.left - token.left) < FLAG_REACH * token.cell.size;
   return !token.cell.line.tokens.some((other) => (is(other, "number") || isTextResult(other)) && isNear(other));
 }
