@@ -28,6 +28,7 @@ const TYPED_FIELDS: Record<Doubt["field"], (keyof TypedRow)[]> = {
 
 /** The reader's doubts. Editing the doubted field settles one. */
 export function readingConcerns(read: ReadRow, typed: TypedRow, decimalMark: DecimalMark): Concern[] {
+  if (read.doubts.length === 0) return [];
   const asRead = toTypedRow(read, decimalMark);
   return read.doubts.map((doubt) => ({
     ...doubt,

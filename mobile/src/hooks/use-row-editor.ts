@@ -43,6 +43,7 @@ export function useRowEditor({ source, draft, rowsOf, update }: Review, firstId:
     initialErrors: opening.errors,
     initialTouched: opening.touched,
     validationSchema: SCHEMA,
+    validateOnChange: false,
     onSubmit: () => undefined,
   });
   const stored = useRef(form.values);
@@ -56,8 +57,9 @@ export function useRowEditor({ source, draft, rowsOf, update }: Review, firstId:
   }
 
   const storeTyping = useEffectEvent(() => form.values !== stored.current && store());
+  const onPause = useEffectEvent(() => storeTyping() && form.validateForm());
   useEffect(() => {
-    const pause = setTimeout(() => storeTyping(), PAUSE_MS);
+    const pause = setTimeout(() => onPause(), PAUSE_MS);
     return () => clearTimeout(pause);
   }, [form.values]);
   useEffect(() => () => void storeTyping(), []);

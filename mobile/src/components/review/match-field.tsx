@@ -65,14 +65,19 @@ function matchHint({ biomarker, nearest, takenOn, typed }: ReviewRow) {
 /** The biomarker that the row will join. A near miss is offered, and never applied unasked. */
 export function MatchField({ editor: { form, row }, biomarkers }: { editor: RowEditor; biomarkers: Biomarker[] }) {
   const [isOpen, setOpen] = useState(false);
-  const likely = useMemo(() => suggestBiomarkers(row.test, biomarkers), [row.test, biomarkers]);
+  const isUnmatched = !row.biomarker && !row.typed.asNew;
+  const { name, unit, specimen } = row.test;
+  const likely = useMemo(
+    () => (isOpen || isUnmatched ? suggestBiomarkers({ name, unit, specimen }, biomarkers) : []),
+    [isOpen, isUnmatched, name, unit, specimen, biomarkers],
+  );
 
   function choose(biomarker: Biomarker | null) {
     void form.setValues({ ...form.values, biomarkerId: biomarker?.id ?? null, asNew: !biomarker });
     setOpen(false);
   }
 
-  const offered = row.biomarker || row.typed.asNew ? [] : likely;
+  const offered = isUnmatched ? likely : [];
   return (
     <>
       <SelectField

@@ -8,13 +8,13 @@ import {
   type DocumentWithRows,
   type ReviewRow,
 } from "@lab-tracker/core";
-import { router } from "expo-router";
-import { useCallback, useMemo, useState } from "react";
+import { router, useIsFocused } from "expo-router";
+import { memo, useCallback, useMemo, useState } from "react";
 import { Button, ConfirmDialog, LoadingState, Notice, Screen } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
 import { useProfiles } from "@/hooks/use-profiles";
 import { useReading } from "@/hooks/use-reading";
-import { useReview } from "@/hooks/use-review";
+import { useReview, type Review } from "@/hooks/use-review";
 import { useSaveResults } from "@/hooks/use-save-results";
 import { newId, submit } from "@/lib/actions";
 import { finishDocument } from "@/lib/capture/routes";
@@ -31,10 +31,9 @@ interface ReviewProps {
   next?: string;
 }
 
-function RowsScreen({ document, next }: ReviewProps) {
+function Rows({ document, next, review }: ReviewProps & { review: Review; isCovered: boolean }) {
   const { id } = document;
   const profile = useProfiles().find((profile) => profile.id === document.profileId);
-  const review = useReview(document);
   const { source, draft, update, rowsOf } = review;
   const saving = useSaveResults(review, { document, eventDate: draft.dates[MAIN_DATE], next });
   const { rowsBeingSaved } = saving;
@@ -143,8 +142,13 @@ function RowsScreen({ document, next }: ReviewProps) {
   );
 }
 
+// Under the row editor the list waits, so that it takes no time from typing.
+const RowsUnlessCovered = memo(Rows, (_before, { isCovered }) => isCovered);
+
 export function ReviewScreen(props: ReviewProps) {
   const reading = useReading(props.document);
-  const hasRows = reading.phase === "review" || reading.phase === "reviewed";
-  return hasRows ? <RowsScreen {...props} /> : <ReadingScreen {...props} reading={reading} />;
+  const review = useReview(props.document);
+  const isFocused = useIsFocused();
+  if (reading.phase !== "review" && reading.phase !== "reviewed") return <ReadingScreen {...props} reading={reading} />;
+  return <RowsUnlessCovered {...props} review={review} isCovered={!isFocused} />;
 }
