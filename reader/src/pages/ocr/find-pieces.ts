@@ -75,7 +75,8 @@ function settle(piece: Piece, row: Piece[], pageSize: number): Piece {
   );
   const size = Math.min(1.2 * pageSize, median(guides.map((guide) => guide.size)) || pageSize);
   if (lengthOf(piece) > 1.8 * size || piece.size > 0.85 * size) return piece;
-  return { ...piece, size, baseline: piece.size < 0.55 * size ? middleOf(piece) + 0.28 * size : piece.baseline };
+  const dash = piece.size < 0.5 * size && piece.strokes.every(({ left, right }) => right - left > 0.7 * piece.size);
+  return { ...piece, size, dash, baseline: piece.size < 0.55 * size ? middleOf(piece) + 0.28 * size : piece.baseline };
 }
 
 /** Places along a row, outside its pieces, where the paper is not blank. */
@@ -86,7 +87,7 @@ function marksBeside(sheet: Sheet, row: Piece[], left: number, right: number): C
   const width = Math.ceil((right - left) / step);
   const { data } = sample(
     sheet,
-    { left, right: left + width * step, top: middle - 0.24 * size, bottom: middle + 0.24 * size },
+    { left, right: left + width * step, top: middle - 0.15 * size, bottom: middle + 0.15 * size },
     { width, height: 3 },
   );
   const contrast = Math.max(14, 0.2 * median(row.map(({ paper, ink }) => Math.abs(paper - ink))));

@@ -1,6 +1,6 @@
 import { median, rectangleAround, type Point } from "../geometry";
 import type { Trace } from "./detect";
-import { dot, fit, type Observation } from "./least-squares";
+import { fit, type Observation } from "./least-squares";
 
 /** Maps the picture to a plane in which lines of text are level and columns are vertical, at about the same scale. */
 export interface Frame {
@@ -45,7 +45,11 @@ class Correction {
     this.coefficients = terms.map(() => 0);
   }
 
-  shiftAt = (point: Point) => dot(this.coefficients, termsAt(this.terms, point));
+  shiftAt = ({ x, y }: Point) =>
+    this.terms.reduce(
+      (shift, term, index) => shift + this.coefficients[index]! * power(x, term[0]) * power(y, term[1]),
+      0,
+    );
   corrected = (point: Point) => point[this.axis] + this.shiftAt(point);
 
   /** States that two points are in line. */
@@ -160,7 +164,7 @@ export function fitFrame(traces: Trace[], angle: number): Frame {
     toPicture(point) {
       const target = toUnit(point);
       let unit = target;
-      for (let step = 0; step < 5; step++)
+      for (let step = 0; step < 4; step++)
         unit = { x: target.x - columns.shiftAt(unit), y: target.y - levels.shiftAt(unit) };
       return turned.toPicture(fromUnit(unit));
     },

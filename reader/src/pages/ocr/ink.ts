@@ -1,6 +1,7 @@
 import { clamp } from "../geometry";
 import type { Cell } from "./frame";
-import { sample, type Patch, type Sheet } from "./sample";
+import { spansOf, textRows, tonesOf, type Interval } from "./profile";
+import { sample, type Sheet } from "./sample";
 
 /** Pixels per font size at which ink is examined. */
 const SCALE = 20;
@@ -32,73 +33,8 @@ export interface Piece {
   ink: number;
   /** The detector did not mark it, so it may be a speck, a rule or an icon. */
   undetected?: boolean;
-}
-
-interface Span {
-  from: number;
-  to: number;
-}
-
-function brightnessQuantiles({ data, width }: Patch, columns: Span, rows: Span, shares: number[]) {
-  const counts = new Uint32Array(256);
-  for (let row = rows.from; row < rows.to; row++) {
-    for (let at = row * width + columns.from, end = row * width + columns.to; at < end; at++) counts[data[at]! | 0]!++;
-  }
-  let [level, seen] = [0, counts[0]!];
-  return shares.map((share) => {
-    while (level < 255 && seen <= share * (columns.to - columns.from) * (rows.to - rows.from)) seen += counts[++level]!;
-    return level;
-  });
-}
-
-/** The paper's brightness under each column, which follows shadows, and the ink's share of it. */
-function tonesOf(patch: Patch, columns: Span, rows: Span) {
-  const wider = { from: Math.max(0, rows.from - 4), to: Math.min(patch.height, rows.to + 4) };
-  const [darkest = 0, usual = 0, lightest = 0] = brightnessQuantiles(patch, columns, wider, [0.03, 0.5, 0.97]);
-  const reversed = lightest - usual > 1.5 * (usual - darkest) + 10;
-  const papers = new Float32Array(patch.width);
-  for (let from = 0; from < patch.width; from += SCALE / 2) {
-    const around = { from: Math.max(0, from - SCALE / 2), to: Math.min(patch.width, from + SCALE) };
-    papers.fill(brightnessQuantiles(patch, around, wider, [reversed ? 0.2 : 0.8])[0]!, from, from + SCALE / 2);
-  }
-  const [paper = 0] = brightnessQuantiles(patch, columns, wider, [reversed ? 0.2 : 0.8]);
-  const [ink = 0] = brightnessQuantiles(patch, columns, rows, [reversed ? 0.97 : 0.03]);
-  return { papers, paper, ink };
-}
-
-/** The rows from the top of the capitals to the baseline. Judged by edges along each row, which ruled lines lack. */
-function textRows({ data, width, height }: Patch, columns: Span): Span {
-  const edgeAt = (row: number, column: number) =>
-    Math.abs(data[row * width + column + 2]! - data[row * width + column]!);
-  let sharpest = 0;
-  for (let column = columns.from; column < columns.to - 2; column++)
-    sharpest = Math.max(sharpest, edgeAt(height / 2, column), edgeAt(height / 2 + 2, column));
-  const edges = Array.from({ length: height }, (_, row) => {
-    let total = 0;
-    for (let column = columns.from; column < columns.to - 2; column++)
-      total += Math.max(0, edgeAt(row, column) - 0.2 * sharpest);
-    return total;
-  });
-  const floor = Math.min(...edges);
-  const core = edges.slice(height / 2 - 4, height / 2 + 4).sort((a, b) => a - b)[5]! - floor;
-  const level = (row: number) => (edges[row]! - floor) / core;
-  let [from, to] = [height / 2 - 2, height / 2 + 2];
-  while (to < height - 1 && level(to) > 0.3) to++;
-  while (from > 1 && level(from - 1) > 0.3) from--;
-  // Few letters rise above the small ones, and none by more than half as much again.
-  const highest = Math.max(1, from - 0.5 * (to - from));
-  while (from > highest && level(from - 1) > 0.05 && level(from - 1) < 1.5 * level(from)) from--;
-  return { from, to };
-}
-
-export function spansOf(length: number, holds: (index: number) => boolean) {
-  const spans: Span[] = [];
-  for (let index = 0; index < length; index++) {
-    if (!holds(index)) continue;
-    if (spans.at(-1)?.to === index) spans.at(-1)!.to++;
-    else spans.push({ from: index, to: index + 1 });
-  }
-  return spans;
+  /** Too flat to be anything but a dash. */
+  dash?: boolean;
 }
 
 /** Finds the pieces of text that touch a cell, looking this many font sizes to its left and right. */
@@ -155,7 +91,7 @@ export function piecesIn(sheet: Sheet, cell: Cell, before = MARGIN, after = MARG
   const ruled = lastInk.map((row, column) => Number(row > 0 && isRule(column)));
   const size = (capHeight * step) / CAP_HEIGHT;
 
-  const groups: Span[][] = [];
+  const groups: Interval[][] = [];
   for (const span of spansOf(width, (column) => lastInk[column]! > 0 && !ruled[column])) {
     if (span.to - span.from <= 2 && (ruled[span.from - 1] || ruled[span.to])) continue;
     const last = groups.at(-1)?.at(-1);

@@ -5,7 +5,7 @@ export interface Observation {
   noise: number;
 }
 
-export const dot = (a: number[], b: number[]) => a.reduce((total, value, index) => total + value * b[index]!, 0);
+const dot = (a: number[], b: number[]) => a.reduce((total, value, index) => total + value * b[index]!, 0);
 
 /** Gauss-Jordan elimination. The matrix is positive definite, so it needs no pivoting. */
 function solve(rows: number[][]) {

@@ -1,4 +1,5 @@
-import { CAP_HEIGHT, spansOf, type Piece } from "./ink";
+import { CAP_HEIGHT, type Piece } from "./ink";
+import { spansOf } from "./profile";
 import type { Character } from "./recognise";
 import { sample, type Sheet } from "./sample";
 

@@ -1,7 +1,7 @@
 import { sum } from "../geometry";
 import { pieceOf, type Piece } from "./ink";
 import { restoreMarks } from "./marks";
-import { CAREFUL, QUICK, recognise, type Character, type Look } from "./recognise";
+import { CAREFUL, QUICK, recognise, SKIM, type Character, type Look } from "./recognise";
 import type { Sheet } from "./sample";
 import { splitWords, type Span } from "./split-words";
 import { readSuperscripts } from "./superscripts";
@@ -36,7 +36,10 @@ function needsCare(word: Span, piece: Piece, { characters }: Attempt) {
   if (!isNumber(word) && !isShort) return word.confidence < 0.5;
   const xs = characters.filter(({ text, x }) => text !== " " && isWithin(word, x, 0.15 * word.size)).map(({ x }) => x);
   const unexplained = Math.max(Math.min(...xs) - word.left, word.right - Math.max(...xs));
-  return word.confidence < 0.85 || unexplained > 0.62 * word.size;
+  const strokes = piece.strokes.filter(({ left }) => isWithin(word, left, 0.01 * word.size));
+  return (
+    word.confidence < 0.85 || unexplained > 0.62 * word.size || strokes.length > word.text.replace("%", "0/0").length
+  );
 }
 
 /** Notes on each number what else it was read as. A mark that only the ink showed is a disagreement too. */
@@ -73,13 +76,14 @@ function wordsAround(superscripts: Span[], piece: Piece, characters: Character[]
 
 /** Reads a piece at a glance, and again with care if the glance leaves any doubt. */
 export async function readPiece(sheet: Sheet, piece: Piece): Promise<Span[]> {
+  if (piece.dash) return splitWords(piece, [{ text: "-", x: piece.left, confidence: 1 }]);
   const superscripts = await readSuperscripts(sheet, piece);
   const attempt = async (look: Look): Promise<Attempt> => {
     const all = await recognise(sheet, piece, look);
     const read = all.filter(({ x }) => !superscripts.some((raised) => isWithin(raised, x, 0.08 * piece.size)));
     return { read, characters: restoreMarks(sheet, piece, read) };
   };
-  const quick = await attempt(QUICK);
+  const quick = await attempt(piece.right - piece.left > 7 * piece.size ? SKIM : QUICK);
   let words = wordsAround(superscripts, piece, quick.characters);
   if (piece.undetected && !words.some(({ text, confidence }) => confidence > 0.5 && /[\w%]/.test(text))) return [];
   // What a glance makes nothing of, at this length, is a logo, a barcode or a signature.

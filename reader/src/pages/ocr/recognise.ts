@@ -21,6 +21,8 @@ export interface Look {
 
 /** Less than half the work of the careful look, and as good on sharp print. */
 export const QUICK: Look = { height: 32, tall: 26, wide: 30 };
+/** Narrower still, for long pieces, which are mostly words. */
+export const SKIM: Look = { ...QUICK, wide: 26 };
 /** The height that the recogniser was trained on, stretched so that a decimal point gets a guess of its own. */
 export const CAREFUL: Look = { height: 48, tall: 36, wide: 44 };
 
@@ -56,9 +58,9 @@ function strip(sheet: Sheet, { left, right, baseline, size, paper, ink }: Piece,
 
 function bestGuess(odds: Float32Array, alphabet: string[], weigh: (text: string) => number) {
   const likely = new Map<string, number>();
-  odds.forEach(
-    (chance, index) => chance > 0.005 && likely.set(alphabet[index]!, (likely.get(alphabet[index]!) ?? 0) + chance),
-  );
+  for (let index = 0; index < odds.length; index++) {
+    if (odds[index]! > 0.005) likely.set(alphabet[index]!, (likely.get(alphabet[index]!) ?? 0) + odds[index]!);
+  }
   let best = { text: "", confidence: 0 };
   for (const [text, confidence] of likely)
     if (confidence * weigh(text) > best.confidence * weigh(best.text)) best = { text, confidence };

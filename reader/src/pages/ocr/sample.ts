@@ -16,6 +16,9 @@ export interface Patch extends Size {
   data: Float32Array;
 }
 
+/** Several looks per pixel when shrinking much, or thin strokes and decimal points would fall between them. */
+const looksFor = (shrinkage: number) => clamp(Math.ceil(shrinkage / 2), 1, 4);
+
 /** Cuts a rectangle of the frame out of the picture, at the given size. */
 export function sample(
   { grey, frame }: Sheet,
@@ -25,9 +28,9 @@ export function sample(
   const data = new Float32Array(width * height);
   const source = grey.data;
   const [stride, lastX, lastY] = [grey.width, grey.width - 1.001, grey.height - 1.001];
-  // Several looks per pixel when shrinking, or thin strokes and decimal points would fall between them.
-  const looksX = clamp(Math.round((right - left) / width), 1, 4);
-  const looksY = clamp(Math.round((bottom - top) / height), 1, 4);
+
+  const looksX = looksFor((right - left) / width);
+  const looksY = looksFor((bottom - top) / height);
   const share = 1 / (looksX * looksY);
   const knotAt = (column: number) => {
     const x = left + ((right - left) * column) / width;

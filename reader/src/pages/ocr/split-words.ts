@@ -17,6 +17,7 @@ const respelled = (text: string) =>
   text
     .replace(/(?<=\p{L}\/d?)[I1|/](?=\)?$)/u, "l")
     .replace(/(?<=\p{Ll}l)I|(?<=\p{Ll})I(?=\p{Ll})/gu, "l")
+    .replace(/^l(?=[rnm][a-z]|g[AEGM])/, "I")
     .replace(/%6$/, "%")
     .replace(/(?<!\d)10~(?=\d{1,2}\/)/, "10^");
 

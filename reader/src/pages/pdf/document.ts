@@ -52,8 +52,12 @@ export function refuseGiantPages({ pdfium, handle, pageCount }: PdfDocument) {
   }
 }
 
-export function saveWithoutPassword({ pdfium, handle }: PdfDocument) {
-  pdfium.EPDF_RemoveEncryption(handle);
+export function saveWithoutPassword(document: PdfDocument) {
+  document.pdfium.EPDF_RemoveEncryption(document.handle);
+  return save(document);
+}
+
+export function save({ pdfium, handle }: PdfDocument) {
   const writer = pdfium.PDFiumExt_OpenFileWriter();
   try {
     if (!pdfium.PDFiumExt_SaveAsCopy(handle, writer)) throw damaged();
