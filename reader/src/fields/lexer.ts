@@ -8,7 +8,7 @@ const MAX_UNIT_WORDS = 5;
 const LONGEST_UNIT = 32;
 
 const TOKEN_START = /[\p{L}\p{N}<>≤≥%‰/*↑↓▲▼⬆⬇!+~#×-]|(?<![\p{L}\p{N}.)])[.,](?=\d)|(?<=\d ?)\.{2,3}/gu;
-const RATIO = /(\d+(?:[.,]\d+)?) ?: ?(\d+(?:[.,]\d+)?)(?::\d\d)?(?: ?[ap]m\b)?|1\/\d{2,4}(?![\d/\p{L}])/iuy;
+const RATIO = /(\d+(?:[.,]\d+)?) (?::| : )(\d+(?:[.,]\d+)?)(?::\d\d)?(?: ?[ap]m\b)?|1\/\d{2,4}(?![\d/\p{L}])/iuy;
 /** Not where the group is the start of a range, as in `140 135 - 145`. */
 const SPACED_NUMBER = /[1-9]\d{0,2}(?: \d{3})+(?:[.,]\d+)?(?![\d.,]| ?- ?\d{1,3}(?![\d]| \d{3}))/y;
 const NUMBER = /(?:(?<![\p{L}\p{N}.%)])[-+])?(?:\d(?:\.\d+)?[eE][-+]?\d\d?(?![\d/])|\d+(?:[.,'’]\d+)*|[.,]\d+)/uy;
@@ -46,13 +46,13 @@ function unitEnd({ text, start, isUnit }: Cursor): number | undefined {
   const ends = [...text.slice(start, start + LONGEST_UNIT).matchAll(UNIT_END)].slice(0, MAX_UNIT_WORDS);
   return ends
     .map(({ index }) => start + index)
-    .findLast((end) => !text.slice(start, end).includes("(") && isUnit(text.slice(start, end)));
+    .findLast((end) => !/[([]/.test(text.slice(start, end)) && isUnit(text.slice(start, end)));
 }
 
 /** A unit follows a number, a flag or a bracket, or starts a cell. Within a name only an unmistakable one counts. */
 function unitAt(cursor: Cursor): number | undefined {
   const { text, start, previous } = cursor;
-  if (/\p{L}/u.test(text.charAt(start - 1))) return undefined;
+  if (/\p{L}/u.test(text.charAt(start - 1)) || text[start] === "*") return undefined;
   const followsValue = is(previous, "number", "mark") || has(previous, "highFlag", "lowFlag", "otherFlag");
   const shapeEnd = endOf(UNIT_SHAPE, text, start);
   const isExpected = !previous || followsValue || /[([]/.test(text.charAt(start - 1));

@@ -40,3 +40,6 @@ export function parseNumeral(numeral: string, mark: DecimalMark): number | null 
   if (!WELL_FORMED.test(numeral) || !/^[-+]?\d*$|\D\d{3}$/.test(whole)) return null;
   return Number(`${whole.replace(/[^-\d]/g, "")}.${fraction}`) + 0;
 }
+
+/** Good enough to compare numerals before the report's decimal mark is known. */
+export const roughly = (numeral = "") => parseFloat(numeral.replace(/[\s([]/g, "").replace(",", "."));

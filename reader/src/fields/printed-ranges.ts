@@ -2,6 +2,7 @@ import { columnOf, roleAt } from "../layout/columns";
 import { overlapOf } from "../layout/geometry";
 import { BAND_TERMS, isFlag, isRange } from "../layout/kinds";
 import { beside, byCell, has, is, mentions, type Token } from "../layout/model";
+import { roughly } from "./numbers";
 
 /** A reference range with its limits as printed. */
 export interface PrintedRange {
@@ -16,7 +17,8 @@ export interface PrintedRange {
   damaged?: boolean;
 }
 
-const roughly = (numeral = "") => Number(numeral.replace(/\s/g, "").replace(",", "."));
+/** In heights of the type. */
+const COLUMN_SLACK = 6;
 
 /** `18-60 years` says whom a range is for. */
 export const isAgeSpan = (token: Token) => isRange(token) && has(beside(token, 1), "years", "daysOrMonths");
@@ -51,7 +53,7 @@ function labelOf(range: Token, run: Token[], above: Token[], hasValue: boolean):
   const [left, right] = [cells[cells.indexOf(own) - 1], cells[cells.indexOf(own) + 1]];
   const over = byCell(above).find((tokens) => overlapOf(tokens[0]!.cell, range) > 0 && !tokens.some(isLimits));
   const heading = hasValue ? columnOf(range)?.tokens : undefined;
-  const hasSiblings = cells.filter((tokens) => tokens.some(isLimits)).length > 1;
+  const hasSiblings = run.some((token) => token.cell !== range.cell && isLimits(token) && roleAt(token) !== "value");
   return [left, right, over].find(isApart) ?? (hasSiblings && heading ? heading : inCell);
 }
 
@@ -102,7 +104,8 @@ export function rangesIn(lines: Token[][], values: Token[]): PrintedRange[] {
   if (own)
     return ranges.filter(
       ({ tokens: [token] }) =>
-        token!.cell.line === own.tokens[0]!.cell.line || overlapOf(token!.cell, own.tokens[0]!) > 0,
+        token!.cell.line === own.tokens[0]!.cell.line ||
+        Math.abs(token!.cell.left - own.tokens[0]!.cell.left) < COLUMN_SLACK * token!.cell.size,
     );
   const split = splitRange(lines[0]!.filter((token) => !values.includes(token)));
   return split ? [split, ...ranges] : ranges;

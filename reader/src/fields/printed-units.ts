@@ -1,5 +1,5 @@
 import { columnOf, isPrevious, support } from "../layout/columns";
-import { isBlank, isFlag, isNumeric, isRange, isTextResult, isUnit } from "../layout/kinds";
+import { isBlank, isFlag, isNumeric, isPlainWord, isRange, isTextResult, isUnit } from "../layout/kinds";
 import { beside, has, is, type Token } from "../layout/model";
 import type { Candidate } from "../layout/page";
 import { isRepairableUnit } from "./units";
@@ -44,7 +44,9 @@ export function unitFor(value: Token, tokens: Token[], candidate: Candidate): To
 
   // Under a row with a range of its own, further ranges are a note, and may be in another unit.
   const hasRange = tokens.some((token) => token !== value && isRange(token) && !columnOf(token)?.date);
-  const nearby = candidate.attached.filter((piece) => !hasRange || !piece.some(isRange)).flat();
+  const nearby = candidate.attached
+    .filter((piece) => !(hasRange && piece.some(isRange)) && piece.filter(isPlainWord).length <= MOST_QUALIFIERS)
+    .flat();
   const inName = candidate.name.flat().filter((token) => token.bracketed && /[/%]/.test(token.text));
   const unit = nearby.find(isOwnUnit) ?? columnOf(value)?.unit ?? inName.find(isOwnUnit);
   return unit ? [unit] : [];

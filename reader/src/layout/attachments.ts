@@ -1,4 +1,5 @@
 import { testsFor } from "../fields/names";
+import { roughly } from "../fields/numbers";
 import { best } from "../weighing";
 import { isNaming } from "./naming";
 import { around, centreOf, levelOf, type Rect } from "./geometry";
@@ -12,6 +13,7 @@ const FARTHEST_ABOVE = 1.7;
 /** Lines are read downward, so a line between two rows goes to the upper unless it is clearly nearer the lower. */
 const ABOVE_HANDICAP = 0.3;
 const SATISFIED_HANDICAP = 0.4;
+const ADJOINING_BONUS = 0.6;
 const MOST_LABEL_WORDS = 5;
 
 /** The part of the page that a draft owns: from its left edge to the next draft beside it. */
@@ -54,16 +56,23 @@ function isAttachable(tokens: Token[]): boolean {
   return plainWords === 0 && tokens.some((token) => is(token, "unit", "word") || isFlag(token));
 }
 
+/** Whether a band starts where one of a draft's bands ends, or ends where one starts. */
+function adjoins(band: Token, { fields, attached }: Draft): boolean {
+  const meet = (high?: string, low?: string) => high && low && Math.abs(roughly(low) / roughly(high) - 1) <= 0.05;
+  return [...fields, ...attached.flat()].some((other) => meet(other.high, band.low) || meet(band.high, other.low));
+}
+
 function costOf(piece: Token[], territory: Territory): number {
   const { draft, top, bottom, left, right, satisfied } = territory;
   const anchor = piece.find(isRange) ?? piece[0]!;
   if (centreOf(anchor) < left || centreOf(anchor) > right) return Infinity;
   const size = Math.max(lineOf(draft).size, draft.name[0]![0]!.cell.size);
   const level = levelOf(anchor);
-  const handicap = satisfied && piece.some(isRange) ? SATISFIED_HANDICAP : 0;
-  if (handicap > 0 && level < top - size / 2) return Infinity;
+  const isSpare = satisfied && piece.some(isRange);
+  if (isSpare && level < top - size / 2) return Infinity;
+  const handicap = (isSpare ? SATISFIED_HANDICAP : 0) - (adjoins(anchor, draft) ? ADJOINING_BONUS : 0);
   if (level < top - size / 2)
-    return (top - level) / size < FARTHEST_ABOVE ? (top - level) / size + ABOVE_HANDICAP : Infinity;
+    return (top - level) / size < FARTHEST_ABOVE ? (top - level) / size + ABOVE_HANDICAP + handicap : Infinity;
   const distance = Math.max(0, level - bottom) / size;
   const isLabelled = has(piece[0], "rangeHeading") && !satisfied;
   return distance < (isLabelled ? FARTHEST_LABELLED : FARTHEST) ? distance + handicap : Infinity;

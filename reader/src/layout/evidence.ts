@@ -1,7 +1,7 @@
 import { familiarity } from "../fields/names";
 import { unitStrength } from "../fields/units";
 import { weigh } from "../weighing";
-import { support, type ColumnFinder } from "./columns";
+import { columnOf, support, type ColumnFinder } from "./columns";
 import {
   BAND_TERMS,
   isCode,
@@ -23,6 +23,7 @@ const NAME_WEIGHTS = { familiarName: 3, detailName: -5, bandName: -3, sentenceBe
 const LABORATORY_WEIGHTS = { laboratoryUnit: 2.5, range: 2, verdict: 2.5 };
 const VALUE_WEIGHTS = {
   labelledValue: 2.5,
+  complete: 1.25,
   flag: 0.5,
   standsApart: 0.5,
   sentenceAfter: -3,
@@ -33,6 +34,7 @@ const VALUE_WEIGHTS = {
   unknownText: -3,
   wordsWithUnit: -3,
   code: -6,
+  postcode: -3,
   dose: -5,
   duration: -7,
 };
@@ -89,7 +91,9 @@ function nameSigns(draft: Draft) {
 export function laboratorySigns(draft: Draft) {
   const { value } = draft;
   const others = othersOf(draft);
-  const strengths = others.filter(isUnit).map(({ text }) => unitStrength(text));
+  const strengths = [...others, columnOf(value)?.unit].flatMap((token) =>
+    isUnit(token) ? unitStrength(token!.text) : [],
+  );
   const expectsWords = isTextResult(value) && others.some((token) => isTextResult(token) && token.cell !== value.cell);
   return {
     laboratoryUnit: strengths.length > 0 ? Math.max(...strengths) : 0,
@@ -117,11 +121,15 @@ function valueSigns(draft: Draft, hasRange: boolean) {
       /\.$/.test(value.cell.text) &&
       value.cell === name[0]![0]!.cell &&
       (value.cell.text.length > SHORT_LINE || /^\p{Ll}{3}/u.test(value.cell.text)),
-    bandTable: isRange(value) && fields.filter((token) => token !== value && isRange(token)).length > 1,
+    bandTable:
+      isRange(value) &&
+      fields.filter((token) => token !== value && isRange(token) && !columnOf(token)?.date).length > 1,
     unknownText: isUnknown,
     // Words are not measured in units, though garbled digits are.
     wordsWithUnit: isUnknown && others.some(isUnit) && /\p{L}{3}/u.test(value.text),
     code: isCode(value),
+    postcode: /^\d{5,6}$/.test(value.text) && !hasRange && !others.some(isUnit) && familiarity(nameOf(draft)) < 1,
+    complete: is(value, "number") && isUnit(beside(value, 1)) && isRange(beside(value, 2)),
     dose: mentions([...name.flat(), ...others], "dose"),
     duration: has(beside(value, 1), "daysOrMonths", "years") && beside(value, 1)!.text.length > 1,
   };
@@ -133,8 +141,9 @@ function placeSigns(draft: Draft, findColumn: ColumnFinder) {
   const [column, nameColumn] = [findColumn(value, lineOf(draft)), findColumn(name, name.cell.line)];
   const underSureValues = column.neighbours.value ?? 0;
   // A long name can run up against its value.
-  const isInColumn = standsApart(value) || underSureValues > 0.6;
-  const underValueHeading = standsApart(value) ? (column.header.value ?? 0) : 0;
+  const isInColumn =
+    standsApart(value) || underSureValues > 0.6 || (column.header.value === 1 && has(value, "verdict"));
+  const underValueHeading = isInColumn ? (column.header.value ?? 0) : 0;
   const elsewhere = column.header.other === 1 ? 1 : support(column, "range", "other", "previous", "name") / 2;
   return {
     underValueHeading,

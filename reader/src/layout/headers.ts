@@ -76,6 +76,7 @@ function headsRoles(line: Line, columns: Column[], linesBelow: Line[]): boolean 
   const headed = columns.filter(headerRole).length;
   const hasLabels = line.cells.some(({ text }) => /: ?[\p{L}\d]/u.test(text.replace(/\d:\d/g, "")));
   const hasNumbers = line.cells.some(({ tokens }, index) => index > 0 && is(tokens[0], "number"));
+  if (columns.length < 3 && columns.some(({ role, date }) => !role && !date)) return false;
   const telling = TELLING_ROLES.filter((role) => roles.has(role)).length;
   if (telling < (hasLabels || hasNumbers ? 3 : 2) || headed < columns.length / 2) return false;
   // A menu can read "Results" and "Range" too.

@@ -55,11 +55,9 @@ function endsMidRange(phrase: Phrase): boolean {
 function joinWrappedRanges(lines: Phrase[][]) {
   for (const [index, line] of lines.entries()) {
     for (const [at, upper] of line.entries()) {
-      // A dash after the only number on a line is a flag.
+      // A dash after the first number of a row is its flag.
       const isValue =
-        /\d/.test(textOf(upper)) &&
-        !line.some((other) => other !== upper && /^[<>*]? ?\d/.test(textOf(other))) &&
-        line.length > 2;
+        upper === line.find((other) => /^[<>*]? ?\d/.test(textOf(other))) && /[\d/%]/.test(textOf(line[at + 1]));
       if (!endsMidRange(upper) || isValue) continue;
       const isRest = (lower: Phrase) =>
         overlapOf(upper, lower) > 0 && lower.level - upper.level < 1.7 * upper.size && /^\d/.test(textOf(lower));

@@ -1,3 +1,4 @@
+import { roughly } from "../fields/numbers";
 import type { ColumnFinder } from "./columns";
 import { overlapOf } from "./geometry";
 import { isFlag, isNumeric, isPlainWord, isRange, isTextResult, isValueLabel } from "./kinds";
@@ -12,6 +13,9 @@ export interface LooseValue {
   labelled: boolean;
 }
 
+const isOver = (upper: Token, lower: Token, lines = 1) =>
+  upper.cell.line.index + lines === lower.cell.line.index && overlapOf(upper, lower) > 0;
+
 const isLoneNumber = (token: Token) => is(token, "number") && token.cell.tokens.length === 1;
 
 /** Three or more lone numbers in even steps, along a line or down the page, are a chart's scale. */
@@ -19,7 +23,7 @@ function isOnAxis(token: Token, loneNumbers: Token[]): boolean {
   const along = loneNumbers.filter(({ cell }) => cell.line === token.cell.line);
   const down = loneNumbers.filter((other) => overlapOf(other, token) > 0);
   return [along, down].some((run) => {
-    const numbers = run.map(({ text }) => Number(text.replace(",", ".")));
+    const numbers = run.map(({ text }) => roughly(text));
     const at = run.indexOf(token);
     return [at - 2, at - 1, at].some((start) => {
       const [a = NaN, b = NaN, c = NaN] = [0, 1, 2].map((offset) => numbers[start + offset]);
@@ -32,11 +36,7 @@ function isOnAxis(token: Token, loneNumbers: Token[]): boolean {
 const endsBands = (token: Token, intervals: Token[]) =>
   isRange(token) &&
   [1, -1].some((direction) =>
-    [1, 2].every((step) =>
-      intervals.some(
-        (other) => other.cell.line.index === token.cell.line.index + direction * step && overlapOf(other, token) > 0,
-      ),
-    ),
+    [1, 2].every((step) => intervals.some((other) => isOver(token, other, direction * step))),
   );
 
 /** Whether an unlabelled value is rather one band of a range, the band's label, or the end of a sentence. */
@@ -64,6 +64,7 @@ function unlabelledValues(fragment: Token[], findColumn: ColumnFinder): Token[] 
 
 export function looseValues(fragments: Token[][], findColumn: ColumnFinder): LooseValue[] {
   const nameless = fragments.filter((fragment) => isValueLabel(fragment[0]) || !isNaming(byCell(fragment)[0]!));
+  const labels = nameless.filter((fragment) => fragment.length === 1 && isValueLabel(fragment[0])).flat();
   const loneRanges = nameless.flat().filter((token) => is(token, "interval") && token.start === 0);
   const loneNumbers = nameless.flat().filter(isLoneNumber);
   return nameless.flatMap((fragment): LooseValue[] => {
@@ -71,6 +72,10 @@ export function looseValues(fragments: Token[][], findColumn: ColumnFinder): Loo
       const value = valueAmong(fragment.slice(1), fragment, findColumn);
       return value ? [{ value, fragment, labelled: true }] : [];
     }
+    const [first] = fragment;
+    const isUnderLabel =
+      isNumeric(first) && byCell(fragment).length === 1 && labels.some((label) => isOver(label, first!));
+    if (isUnderLabel) return [{ value: first!, fragment, labelled: true }];
     return unlabelledValues(fragment, findColumn)
       .filter((value) => !(isLoneNumber(value) && isOnAxis(value, loneNumbers)) && !endsBands(value, loneRanges))
       .map((value) => ({ value, fragment, labelled: false }));

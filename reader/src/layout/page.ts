@@ -1,5 +1,5 @@
 import { attachLooseFields } from "./attachments";
-import { columnFinder, type ColumnFinder } from "./columns";
+import { columnFinder, isPrevious, type ColumnFinder } from "./columns";
 import { draftOf } from "./drafts";
 import { evidenceFor, LEAST_EVIDENCE } from "./evidence";
 import { flowsheetDrafts } from "./flowsheets";
@@ -43,7 +43,7 @@ const byHeaderAlone = columnFinder([]);
 
 function isSure(draft: Draft): boolean {
   const { value, fields } = draft;
-  if (!opensCell(value) || is(value, "interval")) return false;
+  if (!opensCell(value) || is(value, "interval") || isPrevious(value)) return false;
   const isDescribed =
     is(value, "number") && fields.some((token) => (isRange(token) && opensCell(token)) || isUnit(token));
   return evidenceFor(draft, byHeaderAlone) >= (isDescribed ? SURE_IF_DESCRIBED : SURE);
