@@ -1,8 +1,9 @@
 import { median } from "../geometry";
 import type { Pixels } from "../picture/pixels";
 import { cellOf, fitFrame, turnedFrame, type Cell } from "./frame";
-import { CAP_HEIGHT, MARGIN, piecesIn, type Piece } from "./ink";
+import { MARGIN, piecesIn, type Piece } from "./ink";
 import { sample, type Sheet } from "./sample";
+import { CAP_HEIGHT } from "./strokes";
 import type { Survey } from "./survey";
 
 export const middleOf = ({ baseline, size }: Piece) => baseline - (CAP_HEIGHT / 2) * size;
@@ -69,14 +70,18 @@ export function rowsOf(pieces: Piece[]) {
 }
 
 /** A dash, a "<" or a "g" alone does not show the height of a capital, so it takes that from its row. */
-function settle(piece: Piece, row: Piece[], pageSize: number): Piece {
+function settle(piece: Piece, row: Piece[], pageSize: number): Piece[] {
   const guides = row.filter(
     (other) => lengthOf(other) > 1.6 * other.size && lengthOf(other) > pageSize && other !== piece,
   );
   const size = Math.min(1.2 * pageSize, median(guides.map((guide) => guide.size)) || pageSize);
-  if (lengthOf(piece) > 1.8 * size || piece.size > 0.85 * size) return piece;
+  // A bar taller than its row is a separator or a gauge's marker, and would be read as a 1.
+  if (piece.size > 1.2 * size && lengthOf(piece) < 0.25 * piece.size) return [];
+  if (lengthOf(piece) > 1.8 * size || piece.size > 0.85 * size) return [piece];
   const dash = piece.size < 0.5 * size && piece.strokes.every(({ left, right }) => right - left > 0.7 * piece.size);
-  return { ...piece, size, dash, baseline: piece.size < 0.55 * size ? middleOf(piece) + 0.28 * size : piece.baseline };
+  return [
+    { ...piece, size, dash, baseline: piece.size < 0.55 * size ? middleOf(piece) + 0.28 * size : piece.baseline },
+  ];
 }
 
 /** Places along a row, outside its pieces, where the paper is not blank. */
@@ -148,5 +153,5 @@ export function findPieces(grey: Pixels, { traces, angle }: Survey) {
       pieces.filter((piece) => !liesOverOthers(piece, pieces)),
     ),
   );
-  return { sheet, pieces: rows.flatMap((row) => row.map((piece) => settle(piece, row, pageSize))) };
+  return { sheet, pieces: rows.flatMap((row) => row.flatMap((piece) => settle(piece, row, pageSize))) };
 }

@@ -1,16 +1,10 @@
-import { clamp } from "../geometry";
 import type { Cell } from "./frame";
-import { spansOf, textRows, tonesOf, type Interval } from "./profile";
+import { textRows, tonesOf } from "./profile";
 import { sample, type Sheet } from "./sample";
+import { CAP_HEIGHT, SCALE, strokeGroups } from "./strokes";
 
-/** Pixels per font size at which ink is examined. */
-const SCALE = 20;
-/** The height of capitals and digits, in font sizes. */
-export const CAP_HEIGHT = 0.7;
-/** In font sizes: how far past the detector's mark to look, and the gap that parts two pieces. */
+/** How far past the detector's mark to look, in font sizes. */
 export const MARGIN = 1.4;
-const PIECE_GAP = 1.1;
-const INKED = 0.38;
 
 /** Ink with blank columns on both sides: a character, or several that touch. */
 export interface Stroke {
@@ -42,87 +36,41 @@ export function piecesIn(sheet: Sheet, cell: Cell, before = MARGIN, after = MARG
   const step = cell.size / SCALE;
   const margin = Math.round(before * SCALE);
   const length = Math.ceil((cell.right - cell.left) / step);
-  const width = margin + length + Math.round(after * SCALE);
-  const [left, top] = [cell.left - margin * step, cell.middle - SCALE * step];
-  const area = { left, top, right: left + width * step, bottom: top + 2 * SCALE * step };
-  const patch = sample(sheet, area, { width, height: 2 * SCALE });
+  const [width, height] = [margin + length + Math.round(after * SCALE), 2 * SCALE];
+  const [left, top] = [cell.left - margin * step, cell.middle - cell.size];
+  const patch = sample(
+    sheet,
+    { left, top, right: left + width * step, bottom: top + height * step },
+    { width, height },
+  );
   const columns = { from: margin - 4, to: margin + length + 4 };
   const rows = textRows(patch, columns);
   const { papers, paper, ink } = tonesOf(patch, columns, rows);
   if (Math.abs(paper - ink) < 12) return [];
 
-  const darkness = (column: number, row: number) => {
-    const ground = papers[column]!;
-    const contrast = (paper - ink) * (paper > ink ? Math.max(0.4, ground / paper) : 1);
-    return (ground - patch.data[clamp(row, 0, patch.height - 1) * width + column]!) / contrast;
-  };
+  // A shadow dims paper and ink alike.
+  const gains = papers.map((ground) => 1 / ((paper - ink) * (paper > ink ? Math.max(0.4, ground / paper) : 1)));
+  const darkness = (column: number, row: number) =>
+    (papers[column]! - patch.data[row * width + column]!) * gains[column]!;
   const capHeight = rows.to - rows.from;
-  /** How far a line through the middle of this column runs, in heights of a capital, past the text's top or baseline. */
-  const overrun = (column: number, direction: number) => {
-    let row = (rows.from + rows.to) >> 1;
-    const near = (at: number) =>
-      Math.max(
-        darkness(Math.max(0, column - 1), at),
-        darkness(column, at),
-        darkness(Math.min(width - 1, column + 1), at),
-      );
-    const least = Math.max(0.25, 0.6 * Math.min(1, near(row)));
-    while (row >= 0 && row < patch.height && near(row) > least) row += direction;
-    return (direction < 0 ? rows.from - 1 - row : row - rows.to) / capHeight;
-  };
-  const isRule = (column: number) => {
-    const [above, below] = [overrun(column, -1), overrun(column, 1)];
-    return (above >= 0.25 && below >= 0.4) || (Math.min(above, below) >= 0 && Math.max(above, below) >= 0.65);
-  };
-  const [firstInk, lastInk] = [new Int32Array(width).fill(rows.to), new Int32Array(width)];
-  const isLinedFrom = (start: number, row: number) => {
-    for (let column = start; column < start + SCALE; column++) if (darkness(column, row) <= 0.6 * INKED) return false;
-    return true;
-  };
-  for (let row = rows.from; row < rows.to; row++) {
-    // A ruled line along the text runs on past the cell's end.
-    if (isLinedFrom(margin - 1.4 * SCALE, row) || isLinedFrom(margin + length + 0.4 * SCALE, row)) continue;
-    for (let column = 0; column < width; column++) {
-      if (darkness(column, row) <= INKED) continue;
-      firstInk[column] = Math.min(firstInk[column]!, row);
-      lastInk[column] = row + 1;
-    }
-  }
-  const ruled = lastInk.map((row, column) => Number(row > 0 && isRule(column)));
-  const size = (capHeight * step) / CAP_HEIGHT;
-
-  const groups: Interval[][] = [];
-  for (const span of spansOf(width, (column) => lastInk[column]! > 0 && !ruled[column])) {
-    if (span.to - span.from <= 2 && (ruled[span.from - 1] || ruled[span.to])) continue;
-    const last = groups.at(-1)?.at(-1);
-    const joins =
-      last && (span.from - last.to) * step < PIECE_GAP * size && !ruled.subarray(last.to, span.from).includes(1);
-    if (joins) groups.at(-1)!.push(span);
-    else groups.push([span]);
-  }
-  return groups
+  const line = { baseline: top + rows.to * step, size: (capHeight * step) / CAP_HEIGHT, paper, ink };
+  return strokeGroups({ width, height, columns, rows, darkness })
     .filter((spans) => spans.at(-1)!.to > columns.from && spans[0]!.from < columns.to)
-    .map((spans) => {
-      const strokes = spans.map(({ from, to }) => ({
-        left: left + from * step,
-        right: left + to * step,
-        foot: (rows.to - Math.max(...lastInk.subarray(from, to))) / capHeight,
-        reach: (rows.to - Math.min(...firstInk.subarray(from, to))) / capHeight,
-      }));
-      return {
-        left: strokes[0]!.left,
-        right: strokes.at(-1)!.right,
-        baseline: top + rows.to * step,
-        size,
-        strokes,
-        paper,
-        ink,
-      };
-    });
+    .map((spans) =>
+      pieceOf(
+        line,
+        spans.map((span) => ({
+          left: left + span.from * step,
+          right: left + span.to * step,
+          foot: (rows.to - span.bottom) / capHeight,
+          reach: (rows.to - span.top) / capHeight,
+        })),
+      ),
+    );
 }
 
-/** Part of a piece. */
-export const pieceOf = (piece: Piece, strokes: Stroke[]): Piece => ({
+/** These strokes, on the same line as `piece`. */
+export const pieceOf = (piece: Omit<Piece, "left" | "right" | "strokes">, strokes: Stroke[]): Piece => ({
   ...piece,
   strokes,
   left: strokes[0]!.left,

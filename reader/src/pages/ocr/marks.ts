@@ -1,38 +1,52 @@
-import { CAP_HEIGHT, type Piece } from "./ink";
+import type { Piece } from "./ink";
 import { spansOf } from "./profile";
 import type { Character } from "./recognise";
 import { sample, type Sheet } from "./sample";
 
-const SCALE = 32;
-/** The space between two digits is cut into this many layers, from the top of the digits to the baseline. */
-const LAYERS = 10;
+/** Pixels per font size, across and down. */
+const ACROSS = 32;
+const DOWN = 20;
 
-/** How wide the space between two characters' tops is, in font sizes, and how dark its middle is at two heights. */
+/** How wide the space between two digits' tops is, in font sizes, and how dark its centre is at two heights. */
 function spaceBetween(sheet: Sheet, { baseline, size, paper, ink }: Piece, from: number, to: number) {
-  const [left, right] = [from - 0.2 * size, to + 0.2 * size];
-  const width = Math.ceil(((right - left) / size) * SCALE);
-  const { data } = sample(
-    sheet,
-    { left, right, top: baseline - CAP_HEIGHT * size, bottom: baseline },
-    { width, height: LAYERS },
+  const area = {
+    left: from - 0.2 * size,
+    right: to + 0.2 * size,
+    top: baseline - 0.9 * size,
+    bottom: baseline + 0.1 * size,
+  };
+  const width = Math.ceil(((area.right - area.left) / size) * ACROSS);
+  const darkness = sample(sheet, area, { width, height: DOWN }).data.map(
+    (brightness) => (paper - brightness) / (paper - ink),
   );
-  const darkest = (column: number, layers: number[]) =>
-    Math.max(...layers.map((layer) => (paper - data[layer * width + column]!) / (paper - ink)));
-  const tops = Array.from({ length: width }, (_, column) => darkest(column, [0, 1, 2, 3]));
+  const rowAt = (row: number) => darkness.subarray(row * width, (row + 1) * width);
+  // The digits' own height, since the piece's is a pixel or two out where it has brackets or descenders.
+  const contrasts = Array.from({ length: DOWN }, (_, row) => Math.max(...rowAt(row)) - Math.min(...rowAt(row)));
+  const digits = spansOf(DOWN, (row) => contrasts[row]! > 0.4 * Math.max(...contrasts)).find(
+    (rows) => rows.to - rows.from > 0.45 * DOWN,
+  );
+  if (!digits) return undefined;
+  const darkest = (column: number, upper: number, lower: number) => {
+    const [first, last] = [upper, lower].map(
+      (share) => digits.from + Math.round(share * (digits.to - digits.from)),
+    ) as [number, number];
+    return Math.max(...Array.from({ length: last - first }, (_, row) => darkness[(first + row) * width + column]!));
+  };
+  const tops = Array.from({ length: width }, (_, column) => darkest(column, 0, 0.4));
   const level = (Math.min(...tops) + Math.max(...tops)) / 2;
   const [space] = spansOf(width, (column) => tops[column]! < level)
-    .filter((span) => span.from > 0 && span.to < width && Math.abs(span.from + span.to - width) < width - 0.5 * SCALE)
+    .filter((span) => span.from > 0 && span.to < width && Math.abs(span.from + span.to - width) < width - 0.5 * ACROSS)
     .sort((a, b) => b.to - b.from - (a.to - a.from));
-  if (!space) return { width: 0, low: 0, middle: 0 };
+  if (!space) return undefined;
   const centre = (space.from + space.to) >> 1;
-  const ground = tops[centre]!;
-  const at = (layers: number[]) => Math.max(...[-1, 0, 1].map((side) => darkest(centre + side, layers))) - ground;
-  return { width: (space.to - space.from) / SCALE, low: at([8, 9]), middle: at([5, 6]) };
+  const at = (upper: number, lower: number) =>
+    Math.max(...[-1, 0, 1].map((side) => darkest(centre + side, upper, lower))) - tops[centre]!;
+  return { width: (space.to - space.from) / ACROSS, low: at(0.82, 1), middle: at(0.48, 0.66) };
 }
 
 /** The point or dash that the ink shows between two digits, if any. */
 function markBetween(sheet: Sheet, piece: Piece, before: Character, after: Character) {
-  const { width, low, middle } = spaceBetween(sheet, piece, before.x, after.x);
+  const { width = 0, low = 0, middle = 0 } = spaceBetween(sheet, piece, before.x, after.x) ?? {};
   // A 1 is narrow at the top, and its foot can pass for a point.
   const least = before.text === "1" || after.text === "1" ? 0.41 : 0.3;
   if (width > least && low > 0.2 && low - middle > 0.2) return ".";

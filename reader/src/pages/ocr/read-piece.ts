@@ -1,7 +1,7 @@
-import { sum } from "../geometry";
+import { clamp, sum } from "../geometry";
 import { pieceOf, type Piece } from "./ink";
 import { restoreMarks } from "./marks";
-import { CAREFUL, QUICK, recognise, SKIM, type Character, type Look } from "./recognise";
+import { CAREFUL, QUICK, recognise, type Character, type Look } from "./recognise";
 import type { Sheet } from "./sample";
 import { splitWords, type Span } from "./split-words";
 import { readSuperscripts } from "./superscripts";
@@ -26,7 +26,7 @@ const numbersIn = (text: string) =>
     ?.join(" ");
 
 function sureness({ read }: Attempt) {
-  const printed = read.filter(({ text }) => text !== " ");
+  const printed = read.filter(({ text }) => text !== " " && text !== ".");
   return sum(printed.map(({ confidence }) => confidence)) / Math.max(1, printed.length);
 }
 
@@ -74,6 +74,12 @@ function wordsAround(superscripts: Span[], piece: Piece, characters: Character[]
   });
 }
 
+/** Long pieces, which are mostly words, are squeezed as far as leaves each letter room for a guess and a silence. */
+function glanceAt({ left, right, size, strokes }: Piece): Look {
+  const length = (right - left) / size;
+  return { ...QUICK, wide: clamp((16 * strokes.length) / length, length > 7 ? 26 : QUICK.wide, 38) };
+}
+
 /** Reads a piece at a glance, and again with care if the glance leaves any doubt. */
 export async function readPiece(sheet: Sheet, piece: Piece): Promise<Span[]> {
   if (piece.dash) return splitWords(piece, [{ text: "-", x: piece.left, confidence: 1 }]);
@@ -83,7 +89,7 @@ export async function readPiece(sheet: Sheet, piece: Piece): Promise<Span[]> {
     const read = all.filter(({ x }) => !superscripts.some((raised) => isWithin(raised, x, 0.08 * piece.size)));
     return { read, characters: restoreMarks(sheet, piece, read) };
   };
-  const quick = await attempt(piece.right - piece.left > 7 * piece.size ? SKIM : QUICK);
+  const quick = await attempt(glanceAt(piece));
   let words = wordsAround(superscripts, piece, quick.characters);
   if (piece.undetected && !words.some(({ text, confidence }) => confidence > 0.5 && /[\w%]/.test(text))) return [];
   // What a glance makes nothing of, at this length, is a logo, a barcode or a signature.

@@ -8,7 +8,7 @@ import type { Span } from "./split-words";
 const LONGEST = 14;
 /** In font sizes: about 55 letters with no wide gap. */
 const PROSE_LINE = 24;
-const RESULT = /^[<>]?\d{1,4}([.,]\d{1,3})?$/;
+const NUMBER = /^[<>]?\d{1,4}([.,]\d{1,3})?$/;
 
 function cutAtSpaces(piece: Piece): Piece[] {
   const { strokes, left, right, size } = piece;
@@ -26,33 +26,43 @@ function cutAtSpaces(piece: Piece): Piece[] {
 
 const isLong = ({ left, right, size }: Piece) => right - left > PROSE_LINE * size;
 
-/** Whether this line and the next are set as one paragraph. */
-const runsOn = (line: Piece, next: Piece) =>
+/** Whether a long line carries on the paragraph of another. */
+const carriesOn = (line: Piece, above: Piece) =>
   isLong(line) &&
-  next.baseline > line.baseline + 0.7 * line.size &&
-  next.baseline < line.baseline + 1.7 * line.size &&
-  Math.abs(next.left - line.left) < 2.5 * line.size;
+  line.baseline > above.baseline + 0.7 * line.size &&
+  line.baseline < above.baseline + 1.7 * line.size &&
+  Math.abs(line.left - above.left) < 2.5 * line.size;
 
-const isInParagraph = (piece: Piece, pieces: Piece[]) =>
-  isLong(piece) && pieces.some((other) => isLong(other) && (runsOn(piece, other) || runsOn(other, piece)));
+const countNumbers = (words: Span[]) => words.filter(({ text }) => NUMBER.test(text)).length;
 
 /**
- * Reads the page from the top. Paragraphs under the first results are notes and small print, often half of a page's
- * text, and are left unread. Those above may give the date and the patient.
+ * Reads the page from the top. Notes and small print under the results are often half of a page's text, so there a
+ * paragraph is read only until a line of it proves to be prose. Above the results, one may give the date or the patient.
  */
 export async function readPieces(sheet: Sheet, pieces: Piece[]) {
   const words: Span[] = [];
+  const prose: Piece[] = [];
   let resultRows = 0;
   for (const row of rowsOf(pieces)) {
-    const found: Span[] = [];
-    for (const [index, piece] of row.entries()) {
-      // A long line after a result is a cell of its row: a range with its conditions, or a comment.
-      const isCell = index > 0 && found.some(({ text }) => RESULT.test(text));
-      if (resultRows >= 2 && !isCell && isInParagraph(piece, pieces)) continue;
-      for (const part of cutAtSpaces(piece)) found.push(...(await readPiece(sheet, part)));
+    const inRow: Span[] = [];
+    for (const piece of row) {
+      // A long line beside a number is a cell of its row, such as a range with its conditions.
+      if (
+        resultRows >= 2 &&
+        countNumbers(inRow) === 0 &&
+        piece === row.at(-1) &&
+        prose.some((line) => carriesOn(piece, line))
+      ) {
+        prose.push(piece);
+        continue;
+      }
+      const inPiece: Span[] = [];
+      for (const part of cutAtSpaces(piece)) inPiece.push(...(await readPiece(sheet, part)));
+      if (isLong(piece) && inPiece.filter(({ text }) => /\d/.test(text)).length < 2) prose.push(piece);
+      inRow.push(...inPiece);
     }
-    if (row.length >= 3 && found.some(({ text }) => RESULT.test(text))) resultRows++;
-    words.push(...found);
+    if (row.length >= 3 && countNumbers(inRow) > 0) resultRows++;
+    words.push(...inRow);
   }
   return words;
 }

@@ -21,8 +21,6 @@ export interface Look {
 
 /** Less than half the work of the careful look, and as good on sharp print. */
 export const QUICK: Look = { height: 32, tall: 26, wide: 30 };
-/** Narrower still, for long pieces, which are mostly words. */
-export const SKIM: Look = { ...QUICK, wide: 26 };
 /** The height that the recogniser was trained on, stretched so that a decimal point gets a guess of its own. */
 export const CAREFUL: Look = { height: 48, tall: 36, wide: 44 };
 
@@ -70,16 +68,19 @@ function bestGuess(odds: Float32Array, alphabet: string[], weigh: (text: string)
 /** The recogniser drops thin characters and spaces far more often than it invents them, so "nothing here" counts for less. */
 const againstSilence = (text: string) => (text === "" ? 0.25 : text === " " ? 2 : 1);
 
+/** With no neighbours to go by, it takes 0, 1 and % for letters, which seldom stand alone in a report. */
+const forLoners = (text: string) => (text === "%" ? 16 : /\d/.test(text) ? 4 : 1);
+
 export async function recognise(sheet: Sheet, piece: Piece, look: Look) {
   const { recogniser, alphabet: letters } = await loadModels();
   const { patch, start, stride } = strip(sheet, piece, look);
   const guesses = await recogniser(patch.data, patch);
   const stepAt = (step: number) => guesses.subarray(step * alphabet.length, (step + 1) * alphabet.length);
-  // With no neighbours to go by, it takes 0 and 1 for letters. In a report, a lone one is a digit.
+
   const isLone = piece.right - piece.left < 0.62 * piece.size;
   const alphabet = isLone ? letters.map((letter) => letter.replace(/[Oo]/, "0")) : letters;
   const plain = Array.from({ length: guesses.length / alphabet.length }, (_, step) =>
-    bestGuess(stepAt(step), alphabet, (text) => (isLone && /\d/.test(text) ? 8 : 1)),
+    bestGuess(stepAt(step), alphabet, (text) => (isLone ? forLoners(text) : 1)),
   );
   const characters: Character[] = [];
   let previous = "";

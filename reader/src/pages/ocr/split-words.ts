@@ -15,7 +15,7 @@ const NARROW = /[1.,:;il()/|I'-]/g;
 /** Shapes that print alike, settled by their neighbours. */
 const respelled = (text: string) =>
   text
-    .replace(/(?<=\p{L}\/d?)[I1|/](?=\)?$)/u, "l")
+    .replace(/(?<=\p{L}\/d?)(?:[I1|/]|ll)(?=[)\]]?$)/u, "l")
     .replace(/(?<=\p{Ll}l)I|(?<=\p{Ll})I(?=\p{Ll})/gu, "l")
     .replace(/^l(?=[rnm][a-z]|g[AEGM])/, "I")
     .replace(/%6$/, "%")

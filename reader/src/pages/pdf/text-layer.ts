@@ -8,26 +8,29 @@ const BANDS = 60;
 /** A picture with this many words printed over it is the report's background. A stamp on a scan has fewer. */
 const WORDS_ON_STATIONERY = 100;
 const UNMAPPED = /[\p{Cc}\p{Co}\p{Cn}\ufffd]/u;
-const VOWEL = /[aeiouy]/;
 
-/** Whether the letters are what a font's broken character map gives: unmapped codes, or one letter for another. */
+/** Long runs of consonants, signs inside a word and sudden capitals: what shuffled letters give and language does not. */
+function isUnpronounceable(word: string) {
+  const letters = word.normalize("NFD").replace(/\p{M}/gu, "");
+  if (/^[\xa1-\xff]{4}/.test(word)) return true;
+  // Other alphabets are not judged.
+  if (/[^\P{L}\p{Script=Latin}]/u.test(letters)) return false;
+  return /(?<![a-z])[b-df-hj-np-tv-xz]{5}|[b-df-hj-np-tv-xz]{7}|q[a-tv-z]|[a-z][#$%\\^`{|}~+=;<>@?[\]]+[a-z]|[#$%\\^`{|}~@]{2}/i.test(
+    letters,
+  );
+}
+
+/** Whether the words are what a font's broken character map gives: unmapped codes, or one letter for another. */
 export function isNonsense(words: string[]) {
   const share = (some: string[], test: (word: string) => boolean) =>
     some.filter(test).length / Math.max(some.length, 8);
-  if (share(words, (word) => word.length > 1 && UNMAPPED.test(word)) > 0.1) return true;
-  const long = words.filter((word) => word.length >= 5 && !/\d|^(.)\1+$|^[\p{P}\p{S}]+$/u.test(word));
-  const isUnpronounceable = (word: string) => {
-    const letters = word.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();
-    // Only the Latin alphabet is judged.
-    if (/[^\P{L}\p{Script=Latin}]/u.test(letters)) return false;
-    return (
-      (!VOWEL.test(letters) && !letters.includes("/")) ||
-      /[b-df-hj-np-tv-xz]{6}|q[^u]|[#$%\\^`{|}~+=;<>][a-z]{2}|[^\0-\x7f]{3}/.test(letters)
-    );
-  };
+  // Bullets, rules and leading dots say nothing either way.
+  const varied = words.filter((word) => new Set(word).size > 1);
+  const long = varied.filter((word) => word.length >= 5 && !/^[\d\s.,:/()<>-]+$/.test(word));
   return (
-    share(long, isUnpronounceable) > 0.25 ||
-    (words.length > 20 && share(words, (word) => /[\p{L}\d]/u.test(word)) < 0.3)
+    share(varied, (word) => UNMAPPED.test(word)) > 0.1 ||
+    share(long, isUnpronounceable) > 0.2 ||
+    share(long, (word) => !/\p{L}{2}/u.test(word)) > 0.6
   );
 }
 
