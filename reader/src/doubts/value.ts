@@ -34,7 +34,7 @@ const contradictsFlag: Check = ({ row, flag }) => {
 const offByPowerOfTen: Check = ({ row, flag, isOcr, value: token }) => {
   const { value, refLow, refHigh } = row;
   // A text layer cannot lose a point, so there a flag settles it.
-  if (!value || (flag && !isOcr)) return false;
+  if (!value || rangeStatus(row) === "normal" || (flag && !isOcr)) return false;
   const isFar = value > FAR_OFF * (refHigh || Infinity) || value < (refLow || -Infinity) / FAR_OFF;
   const fitsShifted = SHIFTS.some((shift) => rangeStatus({ ...row, value: value * shift }) === "normal");
   const lostPoint = !/[.,]/.test(token.text) && /[.,]/.test(row.rangeText ?? "") && value > 2 * (refHigh ?? Infinity);

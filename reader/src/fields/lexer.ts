@@ -8,7 +8,7 @@ const MAX_UNIT_WORDS = 5;
 const LONGEST_UNIT = 32;
 
 const TOKEN_START = /[\p{L}\p{N}<>≤≥%‰/*↑↓▲▼⬆⬇!+~#×-]|(?<![\p{L}\p{N}.)])[.,](?=\d)|(?<=\d ?)\.{2,3}/gu;
-const RATIO = /(\d+(?:[.,]\d+)?) (?::| : )(\d+(?:[.,]\d+)?)(?::\d\d)?(?: ?[ap]m\b)?|1\/\d{2,4}(?![\d/\p{L}])/iuy;
+const RATIO = /(\d+(?:[.,]\d+)?)(?::| : )(\d+(?:[.,]\d+)?)(?::\d\d)?(?: ?[ap]m\b)?|1\/\d{2,4}(?![\d/\p{L}])/iuy;
 /** Not where the group is the start of a range, as in `140 135 - 145`. */
 const SPACED_NUMBER = /[1-9]\d{0,2}(?: \d{3})+(?:[.,]\d+)?(?![\d.,]| ?- ?\d{1,3}(?![\d]| \d{3}))/y;
 const NUMBER = /(?:(?<![\p{L}\p{N}.%)])[-+])?(?:\d(?:\.\d+)?[eE][-+]?\d\d?(?![\d/])|\d+(?:[.,'’]\d+)*|[.,]\d+)/uy;

@@ -63,7 +63,8 @@ export function candidatesOn(pageLines: Line[]): Candidate[] {
   const { fragments, drafts: onLines } = readLines(lines, bySureLines);
 
   const drafts = [...flowsheetDrafts(pageLines), ...onLines.filter((draft) => isPromising(draft, bySureLines))];
-  const stacked = stackedDrafts(leftOver(fragments, drafts), drafts, bySureLines);
+  const rows = drafts.filter((draft) => evidenceFor(draft, bySureLines) >= LEAST_EVIDENCE);
+  const stacked = stackedDrafts(leftOver(fragments, drafts), rows, bySureLines);
   drafts.push(...stacked);
   joinWrappedNames(drafts, leftOver(fragments, drafts));
   drafts.push(...namelessDrafts(leftOver(fragments, drafts), drafts, bySureLines));
