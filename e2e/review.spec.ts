@@ -254,7 +254,7 @@ test("the review holds at 320 px with large text, and a field stays above the ke
     page,
     api,
     profile.id,
-    await reportOf([`${name} | 114.25 | mg/dL | <100 | H`, ...PANEL]),
+    await reportOf([`${name} | 114.25 | mg/dL | <200 | H`, ...PANEL]),
     "2026-09-30",
   );
   await page.addStyleTag({ content: ".text-body, .text-caption, .text-heading { zoom: 1.4 }" });
@@ -272,5 +272,5 @@ test("the review holds at 320 px with large text, and a field stays above the ke
   expect(await overflowing()).toEqual([]);
   await page.setViewportSize({ width: 320, height: 380 });
   await expect(field(page, "Reference high")).toBeInViewport({ ratio: 0.95 });
-  await expect(button(page, "Done")).toBeInViewport({ ratio: 1 });
+  await expect(button(page, "Looks right")).toBeInViewport({ ratio: 1 });
 });

@@ -6,6 +6,7 @@ import {
   isBlank,
   needsCheck,
   removeRow,
+  rowFaults,
   storeRow,
   typedRowSchema,
   type ReviewDraft,
@@ -57,7 +58,7 @@ export function useRowEditor({ source, draft, rowsOf, update }: Review, firstId:
   }
 
   const storeTyping = useEffectEvent(() => form.values !== stored.current && store());
-  const onPause = useEffectEvent(() => storeTyping() && form.validateForm());
+  const onPause = useEffectEvent(() => storeTyping() && form.setErrors(rowFaults(SCHEMA, form.values)));
   useEffect(() => {
     const pause = setTimeout(() => onPause(), PAUSE_MS);
     return () => clearTimeout(pause);

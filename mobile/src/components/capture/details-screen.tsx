@@ -1,7 +1,7 @@
-import { documentFormSchema, documentWithSameFile, type DocumentWithRows } from "@lab-tracker/core";
+import { documentFormSchema, documentWithSameFile, isCalendarDate, type DocumentWithRows } from "@lab-tracker/core";
 import { router } from "expo-router";
 import { FormikProvider } from "formik";
-import { Button, FormRefusal, LeaveGuard, Notice, Screen } from "@/components/ui";
+import { Button, FormRefusal, LeaveGuard, Notice, Screen, Text } from "@/components/ui";
 import { useForm } from "@/hooks/use-form";
 import { useProfiles } from "@/hooks/use-profiles";
 import { useRecords } from "@/hooks/use-records";
@@ -61,7 +61,8 @@ export function DetailsScreen({ document, next }: DetailsProps) {
     );
   }
 
-  const isLab = form.values.type === "lab";
+  const { type, eventDate } = form.values;
+  const isLab = type === "lab";
   const proceed = isLab ? "Read report" : "Save document";
   return (
     <FormikProvider value={form}>
@@ -77,7 +78,13 @@ export function DetailsScreen({ document, next }: DetailsProps) {
               busy={form.isSubmitting}
               onPress={form.submitForm}
             />
-            {isLab && <ReadingsLeft />}
+            {isLab ? (
+              <ReadingsLeft />
+            ) : (
+              isCalendarDate(eventDate) && (
+                <Text variant="caption" className="text-center">{`Filed under ${formatDate(eventDate)}`}</Text>
+              )
+            )}
           </>
         }
       >

@@ -46,7 +46,7 @@ function RowForm({ document, rowId, review }: RowScreenProps & { review: Review 
   return (
     <FormikProvider value={form}>
       <Screen
-        title={row.read ? "Check row" : "Add a row"}
+        title={row.read ? "Edit row" : "Add row"}
         caption={
           row.read
             ? joinFacts(
@@ -134,7 +134,7 @@ export function RowScreen(props: RowScreenProps) {
   const review = useReview(props.document);
   if (!review.isLoading) return <RowForm {...props} review={review} />;
   return (
-    <Screen title="Check row">
+    <Screen title="Edit row">
       <LoadingState />
     </Screen>
   );

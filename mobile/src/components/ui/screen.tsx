@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSize } from "@/hooks/use-size";
 import { useFocusedFieldInView } from "@/lib/device/focused-field";
 import { goBack } from "@/lib/navigation";
 import { IconButton } from "./icon-button";
@@ -49,6 +50,8 @@ export function ScreenFrame({ inTabs, children }: { inTabs?: boolean; children: 
   );
 }
 
+const MIN_SCROLL_HEIGHT = 96;
+
 export interface ScreenProps extends HeaderProps {
   children: ReactNode;
   /** Stays in view above the content. */
@@ -65,22 +68,29 @@ export function Screen({ children, pinned, footer, scroll = true, scrollRef, ...
   const scroller = useRef<ScrollView>(null);
   const keepsFieldInView = useFocusedFieldInView(scroller);
   useImperativeHandle<ScrollView | null, ScrollView | null>(scrollRef, () => scroller.current);
-  return (
-    <ScreenFrame>
+  const [room, onRoomLayout] = useSize();
+  const [topSize, onTopLayout] = useSize();
+  // With the keyboard open on a small phone, what is pinned would leave no room for a field. It then scrolls too.
+  const isTight = room !== undefined && topSize !== undefined && room.height - topSize.height < MIN_SCROLL_HEIGHT;
+  const top = (
+    <View onLayout={pinned ? onTopLayout : undefined}>
       <ScreenHeader {...header} />
       {pinned ? <View className="px-gutter pb-3">{pinned}</View> : null}
-      {scroll ? (
-        <ScrollView
-          ref={scroller}
-          {...keepsFieldInView}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-4 px-gutter pb-6 pt-1"
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View className="flex-1">{children}</View>
-      )}
+    </View>
+  );
+  return (
+    <ScreenFrame>
+      <View className="flex-1" onLayout={pinned ? onRoomLayout : undefined}>
+        {!isTight && top}
+        {scroll ? (
+          <ScrollView ref={scroller} {...keepsFieldInView} keyboardShouldPersistTaps="handled">
+            {isTight && top}
+            <View className="gap-4 px-gutter pb-6 pt-1">{children}</View>
+          </ScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+      </View>
       {footer ? <View className="gap-2 border-t border-hairline px-gutter py-3">{footer}</View> : null}
     </ScreenFrame>
   );

@@ -5,7 +5,7 @@ import { WithDocument } from "@/components/review/with-document";
 export default function RowRoute() {
   const { id, rowId } = useLocalSearchParams<{ id: string; rowId: string }>();
   return (
-    <WithDocument key={id} id={id} title="Check row">
+    <WithDocument key={id} id={id} title="Edit row">
       {(document) => <RowScreen document={document} rowId={rowId} />}
     </WithDocument>
   );
