@@ -1,7 +1,7 @@
 import { isUnit } from "@lab-tracker/core";
 import { measurementsOf } from "./fields/measurements";
 import { patientIn } from "./fields/patient";
-import { decimalMarkOf } from "./fields/quantities";
+import { notationOf } from "./fields/quantities";
 import { forget } from "./fields/remembered";
 import { calendarOf } from "./fields/report-date";
 import { rowOf } from "./fields/rows";
@@ -23,14 +23,14 @@ export function analyse(pages: PageWords[], { locale }: { locale: string }): Fin
   const measurements = candidates.flatMap(measurementsOf);
 
   const patient = patientIn(lines);
-  const decimalMark = decimalMarkOf(candidates);
+  const notation = notationOf(candidates, locale);
   const units = [...new Set(measurements.flatMap(({ unit }) => unit[0]?.text ?? []))].filter(isUnit);
   const specimens = specimensOf(candidates, lines);
   const calendar = calendarOf(lines, measurements, locale);
 
   const rows = measurements.map((measurement) => {
     const specimen = specimens.get(measurement.candidate)!;
-    return rowOf(measurement, { patient, decimalMark, units, specimen, testDate: calendar.dateOf(measurement) });
+    return rowOf(measurement, { patient, notation, units, specimen, testDate: calendar.dateOf(measurement) });
   });
   forget();
   return { rows, date: calendar.date, dateDoubt: calendar.doubt, patientName: patient.name ?? null };

@@ -15,7 +15,7 @@ const NUMBER = /(?:(?<![\p{L}\p{N}.%)])[-+])?(?:\d(?:\.\d+)?[eE][-+]?\d\d?(?![\d
 /** `2+`, or under the limit of detection. */
 const GRADE = /< ?(?:[dD][lL]|LO[DQ])\b|[1-4]\+(?![\d\p{L}])|\+[1-4]\+/uy;
 const POWER_OF_TEN =
-  /[xX×] ?(?:10|E\d)|\* ?10[\^*Ee³⁶⁹]|10(?:[\^*Ee~]\d|[²³⁶⁹¹]|(?:[369]|12)\/\p{L}| (?:[369]|12) ?\/)|1000\//uy;
+  /[xX×] ?(?:10|E\d)|\* ?10[\^*Ee³⁶⁹]|10(?:[*Ee~]\d|\^|~ \d\d? ?\/|[²³⁶⁹¹]|(?:[369]|12)\/\p{L}| (?:[369]|12) ?\/)|1000\//uy;
 const MARK = /[<>≤≥](?: ?(?:or|ou|o|\/) ?=| ?=)?|\++(?:\/-)?|-+|\*+|!+|\.{2,3}|[↑↓▲▼⬆⬇]+|[~#%]/iy;
 /** Stops short of a decimal number that lost the space before it. */
 const WORD = /[\p{L}\p{N}][\p{L}\p{M}]*(?:-?(?!\d+[.,]\d)\d+[\p{L}\p{M}]*|\d(?=\p{L}))*(?:(?<=\p{L})\+{1,2}(?!\d))?/uy;

@@ -1,5 +1,6 @@
 import { quantityKind, sameUnit } from "@lab-tracker/core";
 import { columnOf, isPrevious, roleAt } from "../layout/columns";
+import { overlapOf } from "../layout/geometry";
 import { isBlank, isPlainWord, isRange, isTextResult, isUnit, nextField, opensCell } from "../layout/kinds";
 import { beside, is, lineOf, type Token } from "../layout/model";
 import type { Candidate } from "../layout/page";
@@ -25,7 +26,8 @@ function otherDatedValues(candidate: Candidate): Token[] {
     .columns.filter((column) => column.date && column.role !== "previous" && column !== columnOf(value))
     .flatMap((column) => {
       const under = fields.filter((token) => columnOf(token) === column && token.cell !== value.cell && !isUnit(token));
-      return valueAmong(under, under, findColumn) ?? [];
+      const near = under.filter((token) => overlapOf(token, column) > -token.cell.size);
+      return valueAmong(near, near, findColumn) ?? valueAmong(under, under, findColumn) ?? [];
     })
     .filter((token) => is(token, "number", "bound") || isTextResult(token));
 }

@@ -12,13 +12,27 @@ export interface Quantities {
   ambiguousNumeral?: string;
 }
 
+const PADDED_NUMERALS = 6;
 const SPECIFIC_GRAVITY = /^1[.,]0[0-6]\d$/;
 
 const numeralsOf = (token: Token) => (is(token, "number") ? [token.text] : [token.low ?? [], token.high ?? []].flat());
 
-/** The decimal mark that a report's results and ranges use. */
-export const decimalMarkOf = (drafts: Draft[]) =>
-  commonMark(drafts.flatMap(({ fields, attached }) => [...fields, ...attached.flat()].flatMap(numeralsOf)));
+/** How a report writes decimals, and whether it proves that or the locale was asked. */
+export interface Notation {
+  mark: DecimalMark;
+  proven: boolean;
+}
+
+export function notationOf(drafts: Draft[], locale: string): Notation {
+  const numerals = drafts.flatMap(({ fields, attached }) => [...fields, ...attached.flat()].flatMap(numeralsOf));
+  const proven = commonMark(numerals);
+  if (proven) return { mark: proven, proven: true };
+  // No report has only thousands: it pads every number to three decimals.
+  if (numerals.length >= PADDED_NUMERALS && numerals.every(isAmbiguousNumeral))
+    return { mark: markToRead(numerals[0]!, "fraction"), proven: true };
+  const isNeeded = numerals.some(isAmbiguousNumeral);
+  return { mark: isNeeded && (1.5).toLocaleString(locale).includes(",") ? "," : ".", proven: false };
+}
 
 /** The decimal mark that a row's own numbers and unit show. */
 function markOfRow(numerals: string[], ambiguous: string, unit: string | null): DecimalMark | undefined {
@@ -40,17 +54,17 @@ export function quantitiesOf(
   value: Token,
   range: PrintedRange | undefined,
   unit: string | null,
-  reportMark: DecimalMark | undefined,
+  notation: Notation,
 ): Quantities {
   const numerals = [is(value, "number") ? value.text : "", range?.low ?? "", range?.high ?? ""];
   const ambiguous = numerals.find(isAmbiguousNumeral);
-  const settled = ambiguous ? (markOfRow(numerals, ambiguous, unit) ?? reportMark) : ".";
-  const mark = settled ?? ".";
+  const ownMark = ambiguous ? markOfRow(numerals, ambiguous, unit) : undefined;
+  const mark = ownMark ?? notation.mark;
   const [number = null, refLow = null, refHigh = null] = numerals.map((numeral) =>
     numeral ? parseNumeral(numeral, mark) : null,
   );
   const isWhole = (!range?.low || refLow !== null) && (!range?.high || refHigh !== null) && !range?.damaged;
   const limits =
     isWhole && (refLow ?? -Infinity) <= (refHigh ?? Infinity) ? { refLow, refHigh } : { refLow: null, refHigh: null };
-  return { value: number, ...limits, ambiguousNumeral: settled ? undefined : ambiguous };
+  return { value: number, ...limits, ambiguousNumeral: ownMark || notation.proven ? undefined : ambiguous };
 }

@@ -8,16 +8,15 @@ import { nameOf } from "../layout/naming";
 import { applicableRange } from "./bands";
 import type { Measurement } from "./measurements";
 import { nameFromOcr, testsFor } from "./names";
-import type { DecimalMark } from "./numbers";
 import type { Patient } from "./patient";
 import type { PrintedRange } from "./printed-ranges";
-import { quantitiesOf } from "./quantities";
+import { quantitiesOf, type Notation } from "./quantities";
 import { unitFromOcr } from "./units";
 
 /** What the rest of the report says about a row. */
 export interface Surroundings {
   patient: Patient;
-  decimalMark: DecimalMark | undefined;
+  notation: Notation;
   /** The units that other rows print. */
   units: string[];
   specimen: Specimen;
@@ -56,7 +55,7 @@ function rangeTextOf(ranges: PrintedRange[]): string | null {
 }
 
 export function rowOf(measurement: Measurement, surroundings: Surroundings): ReadRow {
-  const { patient, decimalMark, units, specimen, testDate } = surroundings;
+  const { patient, notation, units, specimen, testDate } = surroundings;
   const { candidate, value, ranges, flag } = measurement;
   const { page } = lineOf(candidate);
   const isOcr = page.source === "ocr";
@@ -66,7 +65,7 @@ export function rowOf(measurement: Measurement, surroundings: Surroundings): Rea
   const printedUnit = measurement.unit.length === 1 ? measurement.unit[0]!.text : textOf(measurement.unit);
   const unit = (isOcr && printedUnit ? unitFromOcr(printedUnit, tests, units) : printedUnit) || null;
   const range = applicableRange(ranges, value, patient);
-  const { ambiguousNumeral, ...numbers } = quantitiesOf(value, range, unit, decimalMark);
+  const { ambiguousNumeral, ...numbers } = quantitiesOf(value, range, unit, notation);
   const shown = [...candidate.name.flat(), value, ...measurement.unit, ...(range?.tokens ?? [])];
 
   const row = {

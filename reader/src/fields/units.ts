@@ -36,7 +36,7 @@ export const looksTheSame = (read: string, repaired: string) =>
 /** The unit that OCR text stands for: itself, a look-alike, or the usual unit of the test that it nearly spells. */
 export function unitFromOcr(text: string, tests: CatalogueTest[], printedElsewhere: string[]): string {
   const usual = tests.flatMap(({ units }) => units);
-  const repaired = repairUnit(text, usual);
+  const repaired = repairUnit(text, usual) ?? repairUnit(text.replaceAll(" ", ""), usual);
   // A whole unit is believed even where it is unusual: mg/L must never become mg/dL.
   const isWhole = repaired !== null && /[/%]/.test(repaired) && !/10\^?[36³⁶]\/[lL]$/.test(repaired);
   if (repaired !== null && (isWhole || isUsualUnit(repaired, tests))) return repaired;

@@ -33,7 +33,7 @@ export const english: Language = {
     lowFlag: `l, ll, lo, low, very low, critical low, below range, below normal, below low normal,
       below reference range, decreased, reduced, below low reference limit`,
     otherFlag: `a, aa, n, c, abn, abnormal, critical, panic, alert, normal, borderline, optimal, ok, in range,
-      within range, out of range`,
+      within range, out of range, x`,
     verdict: `negative, neg, positive, pos, weakly positive, weak positive, detected, not detected, none detected,
       undetected, undetectable, reactive, non reactive, not reactive, equivocal, indeterminate, inconclusive,
       no growth, immune, non immune, not immune`,

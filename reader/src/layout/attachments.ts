@@ -3,7 +3,7 @@ import { roughly } from "../fields/numbers";
 import { best } from "../weighing";
 import { isNaming } from "./naming";
 import { around, centreOf, levelOf, type Rect } from "./geometry";
-import { BAND_TERMS, isBlank, isFlag, isPlainWord, isRange } from "./kinds";
+import { BAND_TERMS, isBlank, isFlag, isPlainWord, isRange, isUnit } from "./kinds";
 import { beside, byCell, has, is, lineOf, mentions, textOf, type Draft, type Token } from "./model";
 
 /** Distances from a draft's nearest line, in heights of the type. */
@@ -64,7 +64,7 @@ function adjoins(band: Token, { fields, attached }: Draft): boolean {
 
 function costOf(piece: Token[], territory: Territory): number {
   const { draft, top, bottom, left, right, satisfied } = territory;
-  const anchor = piece.find(isRange) ?? piece[0]!;
+  const anchor = piece.find(isRange) ?? piece.find(isUnit) ?? piece[0]!;
   if (centreOf(anchor) < left || centreOf(anchor) > right) return Infinity;
   const size = Math.max(lineOf(draft).size, draft.name[0]![0]!.cell.size);
   const level = levelOf(anchor);

@@ -1,7 +1,7 @@
 import { best } from "../weighing";
 import { overlapOf, type Rect } from "./geometry";
 import { isRange } from "./kinds";
-import { is, lineOf, type Column, type Draft, type Line, type Role, type Token } from "./model";
+import { beside, is, lineOf, type Column, type Draft, type Line, type Role, type Token } from "./model";
 
 /** How many of the nearest sure rows are asked about a column. */
 const NEIGHBOURS = 6;
@@ -57,6 +57,8 @@ export function columnFinder(sureDrafts: Draft[]): ColumnFinder {
     places.push(...draft.name.flat().map((place) => ({ place, role: "name" as const })));
     for (const place of draft.fields) {
       const role = roleIn(draft, place);
+      // Where value and unit are set flush right together, a value without a unit stands under the units.
+      if (role === "unit" && beside(place, -1) === draft.value) places.push({ place, role: "value" });
       if (role) places.push({ place, role });
     }
   }

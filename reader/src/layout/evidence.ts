@@ -43,6 +43,7 @@ const PLACE_WEIGHTS = {
   underBothHeadings: 1.25,
   alignedWithSureRows: 2.5,
   valueInName: -1,
+  inRemark: -3,
   /** Outside a column of results, `1000 IU` is a dose. */
   everydayUnit: -3,
   outsideValueColumn: -2.5,
@@ -141,8 +142,13 @@ function placeSigns(draft: Draft, findColumn: ColumnFinder) {
   const [column, nameColumn] = [findColumn(value, lineOf(draft)), findColumn(name, name.cell.line)];
   const underSureValues = column.neighbours.value ?? 0;
   // A long name can run up against its value.
+  const isUnderValues = underSureValues > 0.6 || (column.header.value === 1 && has(value, "verdict"));
   const isInColumn =
-    standsApart(value) || underSureValues > 0.6 || (column.header.value === 1 && has(value, "verdict"));
+    standsApart(value) ||
+    (isUnderValues &&
+      !isPlainWord(beside(value, 1)) &&
+      !is(beside(value, 1), "number") &&
+      value.cell.tokens.length <= LONGEST_NAME + 3);
   const underValueHeading = isInColumn ? (column.header.value ?? 0) : 0;
   const elsewhere = column.header.other === 1 ? 1 : support(column, "range", "other", "previous", "name") / 2;
   return {
@@ -167,11 +173,14 @@ export function evidenceFor(draft: Draft, findColumn: ColumnFinder): number {
   const oddness = isComplete && is(draft.value, "number") ? 0.5 : 1;
   const oddName = { ...name, detailName: name.detailName * oddness, sentenceBefore: name.sentenceBefore * oddness };
   const everydayUnit = laboratory.laboratoryUnit < 0 && !laboratory.range && place.underValueHeading < 1;
+  const isFull =
+    is(draft.value, "number") && (isValueLabel(draft.fields[0]) || (laboratory.range && laboratory.laboratoryUnit > 0));
+  const inRemark = lineOf(draft).isRemark && !isFull && place.alignedWithSureRows < 0.5 && !laboratory.verdict;
   const valueInName = place.valueInName && !laboratory.range && name.familiarName < 1;
   return (
     weigh(NAME_WEIGHTS, oddName) +
     weigh(LABORATORY_WEIGHTS, laboratory) +
     weigh(VALUE_WEIGHTS, valueSigns(draft, laboratory.range)) +
-    weigh(PLACE_WEIGHTS, { ...place, valueInName, everydayUnit })
+    weigh(PLACE_WEIGHTS, { ...place, valueInName, everydayUnit, inRemark })
   );
 }

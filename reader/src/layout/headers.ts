@@ -64,7 +64,9 @@ function headsValues(columns: Column[], lineAbove: Line | undefined, linesBelow:
     cells.some((cell) => /^[<>*] ?\d|^\d[\d.,]*(?: |$)/.test(cell.text) && overlapOf(cell, column) > -cell.size);
   const isRow = (line: Line) => dated.filter((column) => holdsValue(column, line)).length > 1;
   const leavesRoomForNames = (line: Line) => dated[0]!.left > line.cells[0]!.left + 2 * line.size;
-  return dated.length > 1 && linesBelow.some(isRow) && linesBelow.some(leavesRoomForNames);
+  const between = columns.slice(columns.indexOf(dated[0]!), columns.indexOf(dated.at(-1)!));
+  const areAdjacent = between.every(({ date, unit, role }) => date ?? unit ?? (role && role !== "date"));
+  return dated.length > 1 && areAdjacent && linesBelow.some(isRow) && linesBelow.some(leavesRoomForNames);
 }
 
 const isNamedRow = ({ cells }: Line) =>
@@ -150,7 +152,9 @@ export function assignHeaders(lines: Line[]) {
   for (const [index, line] of lines.entries()) {
     if (line.page.source === "ocr" && line.index === 0) columns = [];
     const linesBelow = lines.slice(index + 1, index + FIRST_ROWS);
-    const hasRoles = headsRoles(line, headings[index]!, linesBelow);
+    // Under "Component", "Ref range & units" says what stands under each name.
+    const isSubtitle = depth === 0 && line.cells.length === 1;
+    const hasRoles = !isSubtitle && headsRoles(line, headings[index]!, linesBelow);
     const hasDates = !isLabelled(line, lines[index - 1]) && headsValues(headings[index]!, lines[index - 1], linesBelow);
     if (!line.isHeader && (hasRoles || hasDates)) {
       const parts = [index - 1, index, index + 1].filter((at) => at === index || continues(at, line));

@@ -1,4 +1,4 @@
-import { roughly } from "../fields/numbers";
+import { isOnScale } from "./axes";
 import type { ColumnFinder } from "./columns";
 import { overlapOf } from "./geometry";
 import { isFlag, isNumeric, isPlainWord, isRange, isTextResult, isValueLabel } from "./kinds";
@@ -18,20 +18,6 @@ const isOver = (upper: Token, lower: Token, lines = 1) =>
 
 const isLoneNumber = (token: Token) => is(token, "number") && token.cell.tokens.length === 1;
 
-/** Three or more lone numbers in even steps, along a line or down the page, are a chart's scale. */
-function isOnAxis(token: Token, loneNumbers: Token[]): boolean {
-  const along = loneNumbers.filter(({ cell }) => cell.line === token.cell.line);
-  const down = loneNumbers.filter((other) => overlapOf(other, token) > 0);
-  return [along, down].some((run) => {
-    const numbers = run.map(({ text }) => roughly(text));
-    const at = run.indexOf(token);
-    return [at - 2, at - 1, at].some((start) => {
-      const [a = NaN, b = NaN, c = NaN] = [0, 1, 2].map((offset) => numbers[start + offset]);
-      return a !== b && Math.abs(a - 2 * b + c) < 1e-9;
-    });
-  });
-}
-
 /** `>90` over `60-90` over `45-59` is a table of bands. */
 const endsBands = (token: Token, intervals: Token[]) =>
   isRange(token) &&
@@ -41,7 +27,8 @@ const endsBands = (token: Token, intervals: Token[]) =>
 
 /** Whether an unlabelled value is rather one band of a range, the band's label, or the end of a sentence. */
 function isDecoy(value: Token, group: Token[], fragment: Token[]): boolean {
-  if (value.cell.text.endsWith(".") || is(value, "interval")) return true;
+  if (value.cell.text.endsWith(".") || value.cell.tokens.filter(isPlainWord).length > 2 || is(value, "interval"))
+    return true;
   if (!isNumeric(value)) return group.some(isRange);
   return (
     isRange(value) &&
@@ -77,7 +64,7 @@ export function looseValues(fragments: Token[][], findColumn: ColumnFinder): Loo
       isNumeric(first) && byCell(fragment).length === 1 && labels.some((label) => isOver(label, first!));
     if (isUnderLabel) return [{ value: first!, fragment, labelled: true }];
     return unlabelledValues(fragment, findColumn)
-      .filter((value) => !(isLoneNumber(value) && isOnAxis(value, loneNumbers)) && !endsBands(value, loneRanges))
+      .filter((value) => !(isLoneNumber(value) && isOnScale(value, loneNumbers)) && !endsBands(value, loneRanges))
       .map((value) => ({ value, fragment, labelled: false }));
   });
 }

@@ -45,6 +45,8 @@ export interface Line {
   /** The header that this line stands under. */
   columns: Column[];
   isHeader: boolean;
+  /** Whether it stands between a heading such as "Interpretation" and the next sure row. */
+  isRemark: boolean;
 }
 
 export type Role = "name" | "value" | "previous" | "unit" | "range" | "low" | "high" | "flag" | "date" | "other";

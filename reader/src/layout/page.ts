@@ -5,7 +5,7 @@ import { evidenceFor, LEAST_EVIDENCE } from "./evidence";
 import { flowsheetDrafts } from "./flowsheets";
 import { fragmentsOf } from "./fragments";
 import { isRange, isUnit, opensCell } from "./kinds";
-import { is, lineOf, type Draft, type Line, type Token } from "./model";
+import { has, is, lineOf, type Draft, type Line, type Token } from "./model";
 import { namelessDrafts } from "./nameless";
 import { stackedDrafts } from "./stacks";
 import { nameTimePoints } from "./time-points";
@@ -49,6 +49,17 @@ function isSure(draft: Draft): boolean {
   return evidenceFor(draft, byHeaderAlone) >= (isDescribed ? SURE_IF_DESCRIBED : SURE);
 }
 
+function markRemarks(lines: Line[], sure: Draft[]) {
+  const sureLines = new Set(sure.filter(({ value }) => !isRange(value)).map(lineOf));
+  let isRemark = false;
+  for (const line of lines) {
+    const [first] = line.tokens;
+    const opensRemark = has(first, "remark") && first!.cell.tokens.length <= 3 && line.cells.length === 1;
+    isRemark = (isRemark || opensRemark) && !line.isHeader && !sureLines.has(line);
+    line.isRemark = isRemark;
+  }
+}
+
 function isPromising(draft: Draft, findColumn: ColumnFinder): boolean {
   const { value } = draft;
   if (!opensCell(value) || isRange(value)) return evidenceFor(draft, findColumn) >= LEAST_EVIDENCE;
@@ -59,6 +70,7 @@ function isPromising(draft: Draft, findColumn: ColumnFinder): boolean {
 export function candidatesOn(pageLines: Line[]): Candidate[] {
   const lines = pageLines.filter(({ isHeader }) => !isHeader);
   const sure = readLines(lines, byHeaderAlone).drafts.filter(isSure);
+  markRemarks(pageLines, sure);
   const bySureLines = columnFinder(sure);
   const { fragments, drafts: onLines } = readLines(lines, bySureLines);
 

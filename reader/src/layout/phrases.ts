@@ -9,6 +9,8 @@ const SAME_PHRASE_LEVEL = 0.3;
 const SAME_LINE_LEVEL = 0.55;
 /** A superscript is at most this share of its neighbour's height. */
 const SMALL_TYPE = 0.85;
+/** Type this many times the size of its neighbour, such as a watermark's, is not part of the same phrase. */
+const LARGEST_STEP = 2.2;
 /** Rules drawn in characters, and the dots that lead from a name to its value. */
 const LEADER = /(?<!\d ?)\.{2,}|\.{4,}|\.{2,}(?! ?\d)|…+|_{2,}|[|│¦]|-{4,}|={3,}|^[.·_]$|[\uE000-\uF8FF]/g;
 
@@ -20,7 +22,7 @@ export interface Phrase extends Rect {
 }
 
 /** The part of a word between two of its characters. */
-export function partOf(word: Word, start: number, end: number): Word {
+function partOf(word: Word, start: number, end: number): Word {
   const pitch = (word.right - word.left) / word.text.length;
   return {
     ...word,
@@ -58,6 +60,8 @@ function addWord(words: Word[], word: Word, source: PageWords["source"]) {
   else words[words.length - 1] = { ...last, text: last.text + word.text, right: word.right };
 }
 
+export const wording = (phrase: Phrase | undefined) => phrase?.words.map(({ text }) => text).join(" ") ?? "";
+
 export function phraseOf(words: Word[]): Phrase {
   return { ...around(words), words, level: median(words.map(levelOf))!, size: median(words.map(heightOf))! };
 }
@@ -65,7 +69,8 @@ export function phraseOf(words: Word[]): Phrase {
 function follows(word: Word, last: Word, source: PageWords["source"]): boolean {
   const size = Math.max(heightOf(word), heightOf(last));
   const gap = word.left - last.right;
-  if (gap > WIDEST_SPACE[source] * size || gap < -size / 2) return false;
+  const isOtherType = size > LARGEST_STEP * Math.min(heightOf(word), heightOf(last));
+  if (isOtherType || gap > WIDEST_SPACE[source] * size || gap < -size / 2) return false;
   const offset = Math.abs(levelOf(word) - levelOf(last));
   return offset < (isRaised(word, last) && gap < size / 2 ? SAME_LINE_LEVEL : SAME_PHRASE_LEVEL) * size;
 }

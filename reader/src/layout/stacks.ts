@@ -73,7 +73,7 @@ function reaches(name: LooseName, { value }: LooseValue, { names, drafts }: Scen
 }
 
 /** A bar under a range has the range's limits at its ends. */
-function isMarkedOnScale(range: Token, value: Token): boolean {
+function endsBar(range: Token, value: Token): boolean {
   const limits = [range.low ?? [], range.high ?? []].flat();
   const onLine = value.cell.line.tokens.map(({ text }) => text);
   const isNear = Math.abs(levelOf(range) - levelOf(value)) < FARTHEST_ABOVE * value.cell.size;
@@ -111,7 +111,7 @@ function scoreOf(
     flagged: isFlag(beside(value, 1)),
     otherNameBetween: rivals.some((other) => other.familiarName === 1 && isBetween(other.cell, cell, value.cell)),
     detailName: familiarName < 1 && isDetail,
-    repeatsLimit: !labelled && scene.limits.some((limit) => isMarkedOnScale(limit, value)),
+    repeatsLimit: !labelled && scene.limits.some((limit) => endsBar(limit, value)),
   });
 }
 

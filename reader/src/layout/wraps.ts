@@ -15,6 +15,8 @@ const WEIGHTS = {
   valueBetween: 3,
   firstLineFull: 1,
   unknownAlone: 1,
+  /** A section's heading stands there too. */
+  above: -1,
   firstLineShort: -2.5,
   otherType: -4,
   method: -7,
@@ -85,6 +87,7 @@ function wrapScore(draft: Draft, part: Token[], table: Table): number {
     valueBetween: valueRise > 0.25 && valueRise < 0.75,
     firstLineFull: full >= 1,
     unknownAlone: familiarity(name) < 1,
+    above: isAbove && upperCell.line.page.source === "ocr",
     firstLineShort: full < 0.85,
     otherType: upperCell.bold !== lowerCell.bold || Math.abs(upperCell.size - lowerCell.size) > tolerance * size,
     method: isMethod || (isAbove && partText.startsWith("(")),
