@@ -82,7 +82,7 @@ function numericAt(cursor: Cursor): Lexeme | undefined {
   if (powerEnd)
     return lexeme("unit", unitEnd(cursor) ?? endOf(/[^\s)]*(?:(?: \d\d?)? ?\/ ?[^\s)]+)?/y, text, powerEnd)!);
   const codeEnd = endOf(CODE, text, start);
-  if (codeEnd) return lexeme("word", codeEnd);
+  if (codeEnd) return { ...lexeme("word", codeEnd), terms: ["detail"] };
   const gradeEnd = endOf(GRADE, text, start);
   if (gradeEnd) return { ...lexeme("word", gradeEnd), terms: ["description"] };
   RATIO.lastIndex = start;

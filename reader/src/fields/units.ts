@@ -19,8 +19,9 @@ export const unitStrength = remembered((text): number => {
   return /\/|^1e-15 l$|^1e-12 g$/.test(unitKey(unit)) ? 1 : 0.3;
 });
 
+/** `cumm` is printed for `/cumm`. */
 export const isUsualUnit = (unit: string, tests: CatalogueTest[]) =>
-  tests.some(({ units }) => units.some((usual) => sameUnit(usual, unit)));
+  tests.some(({ units }) => units.some((usual) => sameUnit(usual, unit) || sameUnit(usual, `/${unit}`)));
 
 /** Without what OCR cannot tell apart, or drops without changing the meaning. */
 const outline = (unit: string) =>

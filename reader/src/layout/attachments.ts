@@ -1,9 +1,9 @@
 import { testsFor } from "../fields/names";
-import { roughly } from "../fields/numbers";
+
 import { best } from "../weighing";
 import { isNaming } from "./naming";
 import { around, centreOf, levelOf, type Rect } from "./geometry";
-import { BAND_TERMS, isBlank, isFlag, isPlainWord, isRange, isUnit } from "./kinds";
+import { adjoin, BAND_TERMS, isBlank, isFlag, isPlainWord, isRange, isUnit } from "./kinds";
 import { beside, byCell, has, is, lineOf, mentions, textOf, type Draft, type Token } from "./model";
 
 /** Distances from a draft's nearest line, in heights of the type. */
@@ -56,12 +56,6 @@ function isAttachable(tokens: Token[]): boolean {
   return plainWords === 0 && tokens.some((token) => is(token, "unit", "word") || isFlag(token));
 }
 
-/** Whether a band starts where one of a draft's bands ends, or ends where one starts. */
-function adjoins(band: Token, { fields, attached }: Draft): boolean {
-  const meet = (high?: string, low?: string) => high && low && Math.abs(roughly(low) / roughly(high) - 1) <= 0.05;
-  return [...fields, ...attached.flat()].some((other) => meet(other.high, band.low) || meet(band.high, other.low));
-}
-
 function costOf(piece: Token[], territory: Territory): number {
   const { draft, top, bottom, left, right, satisfied } = territory;
   const anchor = piece.find(isRange) ?? piece.find(isUnit) ?? piece[0]!;
@@ -70,7 +64,9 @@ function costOf(piece: Token[], territory: Territory): number {
   const level = levelOf(anchor);
   const isSpare = satisfied && piece.some(isRange);
   if (isSpare && level < top - size / 2) return Infinity;
-  const handicap = (isSpare ? SATISFIED_HANDICAP : 0) - (adjoins(anchor, draft) ? ADJOINING_BONUS : 0);
+  const handicap =
+    (isSpare ? SATISFIED_HANDICAP : 0) -
+    ([...draft.fields, ...draft.attached.flat()].some((other) => adjoin(anchor, other)) ? ADJOINING_BONUS : 0);
   if (level < top - size / 2)
     return (top - level) / size < FARTHEST_ABOVE ? (top - level) / size + ABOVE_HANDICAP + handicap : Infinity;
   const distance = Math.max(0, level - bottom) / size;

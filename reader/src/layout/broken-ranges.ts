@@ -19,7 +19,8 @@ const startsWithNumber = (phrase: Phrase) => /^[<>*+ ]*\d/.test(wording(phrase))
 function continuations(line: Phrase[], index: number): number {
   const [text = "", next = "", third = ""] = [0, 1, 2].map((offset) => wording(line[index + offset]));
   if (OPENING_SIGN.test(text)) return next ? 1 : 0;
-  if (OPEN_RANGE.test(text)) return LIMIT.test(next) && roughly(text) < roughly(next) ? 1 : 0;
+  const hasRange = line.some((phrase) => /\d ?- ?\d/.test(wording(phrase)));
+  if (OPEN_RANGE.test(text)) return !hasRange && LIMIT.test(next) && roughly(text) < roughly(next) ? 1 : 0;
   if (!LONE_NUMBER.test(text)) return 0;
   const followsValue = line.slice(0, index).some(startsWithNumber);
   if (LINK.test(next) && LIMIT.test(third)) return followsValue || line.slice(index + 3).some(startsWithNumber) ? 2 : 0;

@@ -6,7 +6,15 @@ import { byCell, is, mentions, textOf, type Draft, type Token } from "./model";
 import { isNaming, nameIn } from "./naming";
 import { valueAmong } from "./values";
 
-const NAME_WEIGHTS = { familiar: 3, inNameColumn: 3, inOtherColumn: -3, method: -2, letters: 0.08, first: 0.3 };
+const NAME_WEIGHTS = {
+  familiar: 3,
+  inNameColumn: 3,
+  underSureNames: 1.5,
+  inOtherColumn: -3,
+  method: -2,
+  letters: 0.08,
+  first: 0.3,
+};
 /** A name beats its abbreviation, but beyond this length no more. */
 const FULL_NAME = 20;
 /** In heights of the type. */
@@ -33,6 +41,7 @@ function nameAmong(tokens: Token[], findColumn: ColumnFinder): Token[] | undefin
     return weigh(NAME_WEIGHTS, {
       familiar: familiarity(textOf(name)),
       inNameColumn: column.header.name !== undefined,
+      underSureNames: column.neighbours.name,
       inOtherColumn: support(column, "other", "unit"),
       method: mentions(name, "method", "blood", "urine") && name.every(({ terms }) => terms.length > 0),
       letters: Math.min(textOf(name).length, FULL_NAME),

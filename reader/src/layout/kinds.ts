@@ -1,3 +1,4 @@
+import { roughly } from "../fields/numbers";
 import type { Term } from "../languages/language";
 import { beside, has, is, type Token } from "./model";
 
@@ -44,3 +45,8 @@ export function opensCell(token: Token): boolean {
 /** The first token after this one that is not a flag. */
 export const nextField = (token: Token, tokens: Token[]) =>
   tokens.slice(tokens.indexOf(token) + 1).find((other) => !isFlag(other) || isUnit(other));
+
+const meet = (high?: string, low?: string) => Math.abs(roughly(low) / roughly(high) - 1) <= 0.05;
+
+/** Whether one range starts about where the other ends, as neighbouring bands do. */
+export const adjoin = (a: Token, b: Token) => meet(a.high, b.low) || meet(b.high, a.low);

@@ -1,7 +1,7 @@
 import { isOnScale } from "./axes";
 import type { ColumnFinder } from "./columns";
 import { overlapOf } from "./geometry";
-import { isFlag, isNumeric, isPlainWord, isRange, isTextResult, isValueLabel } from "./kinds";
+import { adjoin, isFlag, isNumeric, isPlainWord, isRange, isTextResult, isValueLabel } from "./kinds";
 import { byCell, has, is, mentions, type Token } from "./model";
 import { isNaming } from "./naming";
 import { valueAmong } from "./values";
@@ -13,17 +13,19 @@ export interface LooseValue {
   labelled: boolean;
 }
 
-const isOver = (upper: Token, lower: Token, lines = 1) =>
-  upper.cell.line.index + lines === lower.cell.line.index && overlapOf(upper, lower) > 0;
+const BAND_LINES = 5;
+
+const isOver = (upper: Token, lower: Token) =>
+  upper.cell.line.index + 1 === lower.cell.line.index && overlapOf(upper, lower) > 0;
 
 const isLoneNumber = (token: Token) => is(token, "number") && token.cell.tokens.length === 1;
 
-/** `>90` over `60-90` over `45-59` is a table of bands. */
-const endsBands = (token: Token, intervals: Token[]) =>
-  isRange(token) &&
-  [1, -1].some((direction) =>
-    [1, 2].every((step) => intervals.some((other) => isOver(token, other, direction * step))),
-  );
+/** `<5.7` over `5.7-6.2` starts a table of bands, and `>6.2` under it ends one. */
+function isOuterBand(token: Token, intervals: Token[]): boolean {
+  const isNear = (other: Token) =>
+    Math.abs(other.cell.line.index - token.cell.line.index) <= BAND_LINES && overlapOf(other, token) > 0;
+  return isRange(token) && intervals.some((other) => isNear(other) && adjoin(token, other));
+}
 
 /** Whether an unlabelled value is rather one band of a range, the band's label, or the end of a sentence. */
 function isDecoy(value: Token, group: Token[], fragment: Token[]): boolean {
@@ -59,12 +61,14 @@ export function looseValues(fragments: Token[][], findColumn: ColumnFinder): Loo
       const value = valueAmong(fragment.slice(1), fragment, findColumn);
       return value ? [{ value, fragment, labelled: true }] : [];
     }
-    const [first] = fragment;
-    const isUnderLabel =
-      isNumeric(first) && byCell(fragment).length === 1 && labels.some((label) => isOver(label, first!));
-    if (isUnderLabel) return [{ value: first!, fragment, labelled: true }];
+    const underLabels = fragment.filter(
+      (token) =>
+        token.start === 0 && (isNumeric(token) || isTextResult(token)) && labels.some((label) => isOver(label, token)),
+    );
+    if (underLabels.length === byCell(fragment).length)
+      return underLabels.map((value) => ({ value, fragment, labelled: true }));
     return unlabelledValues(fragment, findColumn)
-      .filter((value) => !(isLoneNumber(value) && isOnScale(value, loneNumbers)) && !endsBands(value, loneRanges))
+      .filter((value) => !(isLoneNumber(value) && isOnScale(value, loneNumbers)) && !isOuterBand(value, loneRanges))
       .map((value) => ({ value, fragment, labelled: false }));
   });
 }
