@@ -16,6 +16,7 @@ function spaceBetween(sheet: Sheet, { baseline, size, paper, ink }: Piece, from:
     bottom: baseline + 0.1 * size,
   };
   const width = Math.ceil(((area.right - area.left) / size) * ACROSS);
+
   const darkness = sample(sheet, area, { width, height: DOWN }).data.map(
     (brightness) => (paper - brightness) / (paper - ink),
   );
@@ -47,10 +48,10 @@ function spaceBetween(sheet: Sheet, { baseline, size, paper, ink }: Piece, from:
 /** The point or dash that the ink shows between two digits, if any. */
 function markBetween(sheet: Sheet, piece: Piece, before: Character, after: Character) {
   const { width = 0, low = 0, middle = 0 } = spaceBetween(sheet, piece, before.x, after.x) ?? {};
-  // A 1 is narrow at the top, and its foot can pass for a point.
-  const least = before.text === "1" || after.text === "1" ? 0.41 : 0.3;
-  if (width > least && low > 0.2 && low - middle > 0.2) return ".";
-  return width > 0.42 && low < 0.25 && middle - low > 0.22 ? "-" : "";
+  // A 1 and a 4 are narrow at the top. The 1's foot can pass for a point, and the 4's bar for a dash.
+  const spare = (before.text === "1" || after.text === "1" ? 0.11 : 0) + (after.text === "4" ? 0.08 : 0);
+  if (width > 0.3 + spare && low > 0.2 && low - middle > 0.2) return ".";
+  return width > 0.42 + spare && low < 0.25 && middle - low > 0.22 ? "-" : "";
 }
 
 const isDigit = (character?: Character) => /\d/.test(character?.text ?? "");

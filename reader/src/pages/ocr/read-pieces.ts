@@ -45,7 +45,7 @@ export async function readPieces(sheet: Sheet, pieces: Piece[]) {
   let resultRows = 0;
   for (const row of rowsOf(pieces)) {
     const inRow: Span[] = [];
-    for (const piece of row) {
+    for (const [index, piece] of row.entries()) {
       // A long line beside a number is a cell of its row, such as a range with its conditions.
       if (
         resultRows >= 2 &&
@@ -57,7 +57,7 @@ export async function readPieces(sheet: Sheet, pieces: Piece[]) {
         continue;
       }
       const inPiece: Span[] = [];
-      for (const part of cutAtSpaces(piece)) inPiece.push(...(await readPiece(sheet, part)));
+      for (const part of cutAtSpaces(piece)) inPiece.push(...(await readPiece(sheet, part, row[index - 1])));
       if (isLong(piece) && inPiece.filter(({ text }) => /\d/.test(text)).length < 2) prose.push(piece);
       inRow.push(...inPiece);
     }

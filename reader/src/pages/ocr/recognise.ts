@@ -71,10 +71,22 @@ const againstSilence = (text: string) => (text === "" ? 0.25 : text === " " ? 2 
 /** With no neighbours to go by, it takes 0, 1 and % for letters, which seldom stand alone in a report. */
 const forLoners = (text: string) => (text === "%" ? 16 : /\d/.test(text) ? 4 : 1);
 
-export async function recognise(sheet: Sheet, piece: Piece, look: Look) {
+function joined(first: Patch, second: Patch): Patch {
+  const width = first.width + second.width;
+  const data = new Float32Array(width * first.height);
+  for (let row = 0; row < first.height; row++) {
+    data.set(first.data.subarray(row * first.width, (row + 1) * first.width), row * width);
+    data.set(second.data.subarray(row * second.width, (row + 1) * second.width), row * width + first.width);
+  }
+  return { data, width, height: first.height };
+}
+
+/** `lead` is shown before the piece and then ignored. A sign or a short unit is easier to read after its number. */
+export async function recognise(sheet: Sheet, piece: Piece, look: Look, lead?: Piece) {
   const { recogniser, alphabet: letters } = await loadModels();
   const { patch, start, stride } = strip(sheet, piece, look);
-  const guesses = await recogniser(patch.data, patch);
+  const shown = lead ? joined(strip(sheet, lead, look).patch, patch) : patch;
+  const guesses = (await recogniser(shown.data, shown)).subarray(((shown.width - patch.width) / STEP) * letters.length);
   const stepAt = (step: number) => guesses.subarray(step * alphabet.length, (step + 1) * alphabet.length);
 
   const isLone = piece.right - piece.left < 0.62 * piece.size;
