@@ -5,6 +5,7 @@ import { Disclaimer } from "@/components/records/disclaimer";
 import { GroupedList } from "@/components/records/grouped-list";
 import { Icon, IconButton, ListCard, ListRow, Screen, Text } from "@/components/ui";
 import { useActiveProfile } from "@/hooks/use-active-profile";
+import { useAfterFirstPaint } from "@/hooks/use-after-first-paint";
 import { countOf } from "@/lib/format";
 import { BiomarkerGate, type BiomarkerProps } from "./biomarker-gate";
 import { ChartCard } from "./chart-card";
@@ -15,8 +16,8 @@ const renderItem = (entry: HistoryEntry) => <HistoryRow {...entry} />;
 
 function AboutTest({ biomarker }: Pick<BiomarkerProps, "biomarker">) {
   const [open, setOpen] = useState(false);
-  const about = useMemo(() => aboutTest(biomarker), [biomarker]);
-  if (!about) return null;
+  // Only a test that the catalogue knows has these. Looking it up builds an index, so that waits for the press.
+  if (biomarker.loincCode === null && biomarker.aliases.length === 0) return null;
   return (
     <ListCard>
       <ListRow
@@ -28,7 +29,7 @@ function AboutTest({ biomarker }: Pick<BiomarkerProps, "biomarker">) {
       />
       {open && (
         <Text tone="secondary" className="p-4">
-          {about}
+          {aboutTest(biomarker) ?? "There is no description of this test."}
         </Text>
       )}
     </ListCard>
@@ -48,7 +49,9 @@ function BiomarkerDetail({ biomarker, history, records }: BiomarkerProps) {
       differentUnit: !sameUnit(result.unit, defaultUnit) && (result.value !== null || result.unit !== ""),
     }));
   }, [history, records.documents, defaultUnit]);
-  const groups = useMemo(() => [{ title: "History", items: entries }], [entries]);
+  // The list starts below the fold, so the value and the chart are drawn first.
+  const isPainted = useAfterFirstPaint();
+  const groups = useMemo(() => (isPainted ? [{ title: "History", items: entries }] : []), [isPainted, entries]);
   const [latest, previous] = entries;
 
   return (
@@ -84,9 +87,11 @@ function BiomarkerDetail({ biomarker, history, records }: BiomarkerProps) {
           </>
         }
         empty={
-          <Text tone="secondary">
-            This biomarker has no results. Add one from the Timeline, or delete it under Edit.
-          </Text>
+          !latest && (
+            <Text tone="secondary">
+              This biomarker has no results. Add one from the Timeline, or delete it under Edit.
+            </Text>
+          )
         }
       />
     </Screen>

@@ -1,6 +1,6 @@
 import type { BiomarkerSummary } from "@lab-tracker/core";
 import { router } from "expo-router";
-import { useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { Disclaimer } from "@/components/records/disclaimer";
 import { GroupedList } from "@/components/records/grouped-list";
 import { TabScreen, TabTitle } from "@/components/tabs/tab-screen";
@@ -8,10 +8,12 @@ import { Button, EmptyState, SearchField } from "@/components/ui";
 import { useBiomarkerSummaries } from "@/hooks/use-biomarker-summaries";
 import { useProfileRecords } from "@/hooks/use-profile-records";
 import { BiomarkerRow } from "./biomarker-row";
+// Loads the chart's libraries with this tab, rather than at the first press on a row.
+import "./history-chart";
 
 const renderItem = (summary: BiomarkerSummary) => <BiomarkerRow summary={summary} />;
 
-export function BiomarkersScreen() {
+export const BiomarkersScreen = memo(function BiomarkersScreen() {
   const records = useProfileRecords();
   const [query, setQuery] = useState("");
   const items = useBiomarkerSummaries(records, query);
@@ -43,4 +45,4 @@ export function BiomarkersScreen() {
       />
     </TabScreen>
   );
-}
+});

@@ -1,13 +1,16 @@
 import type { Chart, ChartPoint, ResultStatus } from "@lab-tracker/core";
-import { View } from "react-native";
+import { Dimensions, View } from "react-native";
 import { Circle, G, Line, Rect, Text } from "react-native-svg";
 // The package's index would bring its bar, pie and area charts into the bundle too.
 import LineChart, { type Scales } from "react-native-svg-charts/src/line-chart/line-chart";
 import { countOf, formatDecimal, formatShortDate } from "@/lib/format";
-import { colors, fonts, typeScale } from "@/lib/tokens";
+import { colors, fonts, sizes, typeScale } from "@/lib/tokens";
 
 const HEIGHT = 190;
+const CARD_EDGE = 17;
 const DIGIT_WIDTH = 7;
+/** More would run together, so then only the latest result has one. */
+const MOST_DOTS = 48;
 const LABEL = { fill: colors.quiet, fontFamily: fonts.regular, fontSize: typeScale.section.size };
 const DOTS: Record<ResultStatus, string> = {
   low: colors.low,
@@ -15,6 +18,14 @@ const DOTS: Record<ResultStatus, string> = {
   high: colors.high,
   unknown: colors.secondary,
 };
+
+/** Draws in the first frame, at the width that its card will have, rather than after being measured. */
+class PromptLineChart extends LineChart<ChartPoint> {
+  state = {
+    height: HEIGHT,
+    width: Math.min(Dimensions.get("window").width, sizes.column) - 2 * (sizes.gutter + CARD_EDGE),
+  };
+}
 
 /** The chart hands its scales to each of its children. */
 type LayerProps = { chart: Chart; belowChart?: boolean } & Partial<Scales>;
@@ -58,13 +69,13 @@ function Points({ chart: { points }, x, y }: LayerProps) {
   );
   return (
     <G>
-      {points.map(({ time, value, result }) => (
+      {(points.length > MOST_DOTS ? [last] : points).map(({ time, value, result }) => (
         <Circle
           key={result.id}
           testID="chart-point"
           cx={x(time)}
           cy={y(value)}
-          r={points.length > 30 ? 2 : 4.5}
+          r={points.length > MOST_DOTS / 2 ? 3 : 4.5}
           fill={DOTS[result.status]}
         />
       ))}
@@ -86,7 +97,7 @@ export function HistoryChart({ chart, name }: { chart: Chart; name: string }) {
   const longestLabel = Math.max(...values.map((value) => formatDecimal(Number(value.toPrecision(3))).length));
   return (
     <View accessible role="img" aria-label={`Chart of ${name}, ${countOf(points.length, "point")}`}>
-      <LineChart
+      <PromptLineChart
         style={{ height: HEIGHT }}
         data={points}
         xAccessor={({ item }) => item.time}
@@ -101,7 +112,7 @@ export function HistoryChart({ chart, name }: { chart: Chart; name: string }) {
       >
         <Backdrop chart={chart} belowChart />
         <Points chart={chart} />
-      </LineChart>
+      </PromptLineChart>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 // The package ships no types. These cover what the history chart uses.
 declare module "react-native-svg-charts/src/line-chart/line-chart" {
-  import type { ReactNode } from "react";
+  import { PureComponent, type ReactNode } from "react";
   import type { ViewStyle } from "react-native";
   import type { PathProps } from "react-native-svg";
 
@@ -10,7 +10,7 @@ declare module "react-native-svg-charts/src/line-chart/line-chart" {
     ticks: number[];
   }
 
-  export default function LineChart<Item>(props: {
+  export default class LineChart<Item> extends PureComponent<{
     data: Item[];
     xAccessor: (entry: { item: Item }) => number;
     yAccessor: (entry: { item: Item }) => number;
@@ -23,5 +23,5 @@ declare module "react-native-svg-charts/src/line-chart/line-chart" {
     style: ViewStyle;
     svg: PathProps;
     children: ReactNode;
-  }): ReactNode;
+  }> {}
 }

@@ -7,7 +7,7 @@ import {
   type HealthDocument,
 } from "@lab-tracker/core";
 import { router } from "expo-router";
-import { useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { ScrollView } from "react-native";
 import { GroupedList } from "@/components/records/grouped-list";
 import { TabScreen, TabTitle } from "@/components/tabs/tab-screen";
@@ -20,7 +20,7 @@ const renderItem = (document: HealthDocument) => <DocumentRow document={document
 
 const waitsForUser = (document: HealthDocument) => needsDetails(document) || document.extractionStatus === "review";
 
-export function DocumentsScreen() {
+export const DocumentsScreen = memo(function DocumentsScreen() {
   const source = useRecords("documents");
   const { records } = source;
   const [chosen, choose] = useState<DocumentType | "all">("all");
@@ -71,4 +71,4 @@ export function DocumentsScreen() {
       <AddButton label="Add" onPress={() => router.push("/add")} />
     </TabScreen>
   );
-}
+});

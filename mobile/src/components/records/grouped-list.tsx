@@ -64,6 +64,7 @@ export function GroupedList<Item extends { id: string }>(props: GroupedListProps
       renderItem={renderLine}
       keyExtractor={keyOf}
       getItemType={typeOf}
+      drawDistance={250}
       contentContainerStyle={CONTENT}
       maintainVisibleContentPosition={FROM_THE_TOP}
       keyboardShouldPersistTaps="handled"

@@ -1,6 +1,6 @@
 import { sortReminders } from "@lab-tracker/core";
 import { router } from "expo-router";
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { GroupedList } from "@/components/records/grouped-list";
 import { TabScreen, TabTitle } from "@/components/tabs/tab-screen";
 import { AddButton, EmptyState, Notice } from "@/components/ui";
@@ -9,7 +9,7 @@ import { useToggleDone } from "@/hooks/use-toggle-done";
 import { PermissionBanner } from "./permission-banner";
 import { ReminderRow } from "./reminder-row";
 
-export function RemindersScreen() {
+export const RemindersScreen = memo(function RemindersScreen() {
   const source = useRecords("reminders");
   const toggle = useToggleDone();
   const groups = useMemo(() => {
@@ -43,4 +43,4 @@ export function RemindersScreen() {
       <AddButton label="Add a reminder" onPress={() => router.push("/reminder/new")} />
     </TabScreen>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { byMonth, timelineOf, type TimelineItem } from "@lab-tracker/core";
 import { router } from "expo-router";
-import { useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { DocumentRow } from "@/components/documents/document-row";
 import { GroupedList } from "@/components/records/grouped-list";
 import { ReminderRow } from "@/components/reminders/reminder-row";
@@ -33,7 +33,7 @@ function renderItem(item: TimelineItem) {
   }
 }
 
-export function TimelineScreen() {
+export const TimelineScreen = memo(function TimelineScreen() {
   const records = useProfileRecords();
   const { documents, results, reminders } = records;
   const [view, setView] = useState<"list" | "calendar">("list");
@@ -75,4 +75,4 @@ export function TimelineScreen() {
       <AddButton label="Add" onPress={() => router.push("/add")} />
     </TabScreen>
   );
-}
+});

@@ -21,6 +21,7 @@ export function ChoiceChips<Value extends string>({ label, options, value, onCha
           <Pressable
             key={option.value}
             role="radio"
+            aria-label={option.label}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
             className={`min-h-touch max-w-full flex-row items-center gap-1.5 rounded-xl border px-3 active:opacity-70 ${chosen ? "border-accent bg-accent/10" : "border-edge bg-transparent"}`}

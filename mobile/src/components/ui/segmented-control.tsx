@@ -14,6 +14,7 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
           <Pressable
             key={option.value}
             role="radio"
+            aria-label={option.label}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
             className="min-h-touch flex-1 p-1 active:opacity-70"

@@ -1,4 +1,5 @@
 import { Tabs } from "expo-router/js-tabs";
+import { startTransition, useEffect, useState } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "@/components/ui";
 import { colors, fonts, typeScale } from "@/lib/tokens";
@@ -10,7 +11,21 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: "reminders", title: "Reminders", icon: "notifications-outline" },
 ];
 
+const PRELOAD_AFTER_MS = 600;
+
+/** The other tabs are drawn soon after the first, out of sight, so that pressing one only has to show it. */
+function usePreloading() {
+  const [preloaded, setPreloaded] = useState(1);
+  useEffect(() => {
+    if (preloaded === TABS.length) return;
+    const timer = setTimeout(() => startTransition(() => setPreloaded(preloaded + 1)), PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [preloaded]);
+  return preloaded;
+}
+
 export default function TabsLayout() {
+  const preloaded = usePreloading();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
@@ -28,12 +43,13 @@ export default function TabsLayout() {
         },
       }}
     >
-      {TABS.map(({ name, title, icon }) => (
+      {TABS.map(({ name, title, icon }, index) => (
         <Tabs.Screen
           key={name}
           name={name}
           options={{
             title,
+            lazy: index >= preloaded,
             tabBarAccessibilityLabel: title,
             tabBarIcon: ({ focused }) => <Icon name={icon} size={24} tone={focused ? "accent" : "quiet"} />,
           }}
