@@ -6,9 +6,12 @@ export interface Box {
   height: number;
 }
 
-/** A row's line, and within it the value: a cumulative report prints several on one line. */
+/** A row's line, and the places of its fields: a cumulative report prints several values on one line. */
 export interface LineBox extends Box {
   value?: Box;
+  range?: Box;
+  /** How far the line drops from left to right on a tilted photo, in page heights per page width. */
+  slope?: number;
 }
 
 export const DOUBT_FIELDS = ["name", "value", "unit", "range", "date"] as const;

@@ -1,4 +1,4 @@
-import type { Box, ReadRow, Specimen } from "./reading";
+import type { LineBox, ReadRow, Specimen } from "./reading";
 import type { QuantityKind } from "./units";
 
 // Calendar dates are "YYYY-MM-DD" strings and moments are ISO 8601 strings in UTC, from end to end.
@@ -137,7 +137,7 @@ export interface Result extends Measurement {
   editedByUser: boolean;
   /** Where its line stands in the document. */
   page: number | null;
-  box: Box | null;
+  box: LineBox | null;
   createdAt: string;
 }
 

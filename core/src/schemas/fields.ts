@@ -69,4 +69,6 @@ export const localeField = () =>
 const fraction = () => numberField().required();
 
 export const boxField = () =>
-  object({ x: fraction(), y: fraction(), width: fraction(), height: fraction() }).default(undefined);
+  object({ x: fraction(), y: fraction(), width: fraction(), height: fraction(), slope: numberField() }).default(
+    undefined,
+  );
