@@ -20,7 +20,8 @@ describe("one line", () => {
     ["Triglicéridos   96 mg/dL   Hasta 150", "Triglicéridos = 96 mg/dL [, 150]"],
     ["Albumin   41 g/L   Min: 35 Max: 50", "Albumin = 41 g/L [35, 50]"],
     ["Zorbulin binding factor   3.1 ng/mL   1.0-4.0", "Zorbulin binding factor = 3.1 ng/mL [1, 4]"],
-    ["Гемоглобин   132   г/л   120 - 150", "Гемоглобин = 132 г/л [120, 150]"],
+    ["Гемоглобин 132 г/л 120 - 150", "Гемоглобин = 132 г/л [120, 150]"],
+    ["H Glucose   108 mg/dL   70-99", "Glucose = 108 mg/dL [70, 99]"],
     ["ANA   1:320   <1:80", 'ANA = "1:320"'],
   ])("%s", (line, row) => expect(onReport(line)).toEqual([row]));
 

@@ -1,9 +1,10 @@
 import { isUnit } from "@lab-tracker/core";
+import { calendarOf } from "./fields/calendar";
 import { measurementsOf } from "./fields/measurements";
 import { patientIn } from "./fields/patient";
 import { notationOf } from "./fields/quantities";
 import { forget } from "./fields/remembered";
-import { calendarOf } from "./fields/report-date";
+
 import { rowOf } from "./fields/rows";
 import { specimensOf } from "./fields/specimens";
 import { assignHeaders } from "./layout/headers";

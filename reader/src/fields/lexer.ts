@@ -59,7 +59,8 @@ function unitAt(cursor: Cursor): number | undefined {
   if (!isExpected && !shapeEnd && !/[%x×1]/.test(text.charAt(start))) return undefined;
   const end = unitEnd(cursor);
   // `Index` and `Ratio` also start names.
-  if (end && !previous && /^\p{L}+$/u.test(text.slice(start, end)) && endOf(/[ :]+\p{L}{2}/uy, text, end))
+  const startsCell = !previous || (previous.start === 0 && !is(previous, "number"));
+  if (end && startsCell && /^\p{L}+$/u.test(text.slice(start, end)) && endOf(/[ :]+\p{L}{2}/uy, text, end))
     return undefined;
   const fillsCell = !previous && shapeEnd === text.length && /^\P{Lu}/u.test(text);
   return (

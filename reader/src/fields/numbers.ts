@@ -24,7 +24,7 @@ export function commonMark(numerals: string[]): DecimalMark | undefined {
   return points > commas ? "." : ",";
 }
 
-/** The mark under which an ambiguous numeral has a fraction, or with `whole`, has none. */
+/** The mark under which an ambiguous numeral has a fraction, or has none. */
 export function markToRead(numeral: string, as: "fraction" | "whole"): DecimalMark {
   const mark = numeral.includes(",") ? "," : ".";
   return as === "fraction" ? mark : otherMark(mark);

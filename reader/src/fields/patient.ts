@@ -1,6 +1,6 @@
-import { overlapOf } from "../layout/geometry";
-import { isRange } from "../layout/kinds";
-import { beside, has, is, mentions, textOf, type Cell, type Line, type Token } from "../layout/model";
+import { cellsAround } from "../layout/adjacent-cells";
+import { endsInColon, isRange } from "../layout/kinds";
+import { beside, has, is, mentions, textOf, type Line, type Token } from "../layout/model";
 
 export interface Patient {
   name?: string;
@@ -8,41 +8,34 @@ export interface Patient {
   age?: number;
 }
 
-export function cellBelow(cell: Cell, lines: Line[], offset: 1 | -1 = 1): Cell | undefined {
-  const at = lines.indexOf(cell.line);
-  return [lines[at + offset], lines[at + 2 * offset], lines[at + 3 * offset]]
-    .flatMap((line) =>
-      line?.page === cell.line.page && Math.abs(line.level - cell.line.level) < 2.6 * cell.size ? line.cells : [],
-    )
-    .find((other) => overlapOf(other, cell) > 0);
-}
+const LONGEST_NAME = 6;
 
 /** What a label stands for: the rest of its cell, or the cell to its right, or the one below. */
 function answersTo(label: Token, lines: Line[]): Token[][] {
   const { cell } = label;
   const rest = cell.tokens.slice(cell.tokens.indexOf(label) + 1);
-  const right = cell.line.cells[cell.line.cells.indexOf(cell) + 1];
-  return [rest, right?.tokens ?? [], cellBelow(cell, lines)?.tokens ?? []].filter((tokens) => tokens.length > 0);
+  const { right, below } = cellsAround(cell, lines);
+  return [rest, right?.tokens ?? [], below?.tokens ?? []].filter((tokens) => tokens.length > 0);
 }
 
 function personIn(tokens: Token[]): string | undefined {
-  const isLabel = (token: Token) => token.cell.text.slice(token.end).trimStart().startsWith(":");
   const end = tokens.findIndex(
-    (token) => !is(token, "word", "unit") || token.bracketed || isLabel(token) || /\d/.test(token.text),
+    (token) => !is(token, "word", "unit") || token.bracketed || endsInColon(token) || /\d/.test(token.text),
   );
   const words = (end < 0 ? tokens : tokens.slice(0, end)).filter((token, at) => at > 0 || !has(token, "honorific"));
   const isCaption =
     words.some((token) => token.text.length > 3 && has(token, "detail", "plainDate", "valueHeading", "patient")) ||
     has(words[0], "detail");
-  return words.length > 0 && words.length <= 6 && !isCaption ? textOf(words).replace(/,$/, "") : undefined;
+  const name = textOf(words).replace(/,$/, "");
+  return name.length > 2 && words.length <= LONGEST_NAME && !isCaption ? name : undefined;
 }
 
 function nameIn(tokens: Token[], lines: Line[]): string | undefined {
-  const labels = tokens.filter((token) => has(token, "patient") && !beside(token, -1));
+  const labels = tokens.filter((token) => has(token, "patient") && !is(beside(token, -1), "word"));
   for (const label of labels) {
     const answers = answersTo(label, lines);
-    const hasColon = label.cell.text.slice(label.end).trimStart().startsWith(":");
-    const name = beside(label, 1) ? hasColon && personIn(answers[0]!) : answers.map(personIn).find(Boolean);
+
+    const name = beside(label, 1) ? endsInColon(label) && personIn(answers[0]!) : answers.map(personIn).find(Boolean);
     if (name) return name;
   }
   const titled = tokens.find(

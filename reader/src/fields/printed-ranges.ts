@@ -1,7 +1,7 @@
 import { columnOf, roleAt } from "../layout/columns";
 import { overlapOf } from "../layout/geometry";
-import { BAND_TERMS, isFlag, isRange } from "../layout/kinds";
-import { beside, byCell, has, is, mentions, type Token } from "../layout/model";
+import { BAND_TERMS, endsInColon, isFlag, isRange } from "../layout/kinds";
+import { beside, byCell, has, is, mentions, type Cell, type Token } from "../layout/model";
 import { roughly } from "./numbers";
 
 /** A reference range with its limits as printed. */
@@ -33,28 +33,35 @@ const isColonRange = (token: Token) =>
 const isLimits = (token: Token) =>
   (isRange(token) && !isAgeSpan(token) && roleAt(token) !== "previous") || isColonRange(token);
 
-function labelOf(range: Token, run: Token[], above: Token[], hasValue: boolean): Token[] {
+const isLabel = (tokens: Token[] | undefined): tokens is Token[] =>
+  tokens !== undefined && !tokens.some(isLimits) && mentions(tokens, ...BAND_TERMS);
+
+/** Within a cell, labels either all lead their ranges or all follow them. */
+function labelInCell(range: Token, tokens: Token[]): Token[] {
+  const at = tokens.indexOf(range);
+  const before = tokens.slice(tokens.findLastIndex((token, index) => index < at && isLimits(token)) + 1, at);
+  const next = tokens.findIndex((token, index) => index > at && isLimits(token));
+  const after = tokens.slice(at + 1, next < 0 ? undefined : next);
+  const labelsLead = tokens.slice(0, tokens.findIndex(isLimits)).some((token) => is(token, "word") || isAgeSpan(token));
+  if (!labelsLead) return after;
+  return next >= 0 || mentions(before, ...BAND_TERMS) ? before : [...before, ...after];
+}
+
+/** A range's label is in its cell, beside it or above it, or is the heading that tells it from the next column. */
+function labelOf(range: Token, run: Token[], above: Token[], isOwnLine: boolean): Token[] {
   const cells = byCell(run);
-  const own = cells.find((tokens) => tokens.includes(range))!;
-  const at = own.indexOf(range);
-  const before = own.slice(own.findLastIndex((token, index) => index < at && isLimits(token)) + 1, at);
-  const next = own.findIndex((token, index) => index > at && isLimits(token));
-  const after = own.slice(at + 1, next < 0 ? undefined : next);
-  const isLabel = (tokens: Token[] | undefined) => tokens && !tokens.some(isLimits) && mentions(tokens, ...BAND_TERMS);
-  const labelsLead = own.slice(0, own.findIndex(isLimits)).some((token) => is(token, "word") || isAgeSpan(token));
-  const inCell = labelsLead ? (isLabel(before) ? before : [...before, ...(next < 0 ? after : [])]) : after;
-  if (isLabel(inCell)) return inCell;
+  const at = cells.findIndex((tokens) => tokens.includes(range));
+  const inCell = labelInCell(range, cells[at]!);
+  if (mentions(inCell, ...BAND_TERMS)) return inCell;
 
   // Beside a value, a lone "High" is its flag.
-
-  const isApart = (tokens: Token[] | undefined) =>
-    isLabel(tokens) &&
-    !(hasValue && isFlag(tokens![0]) && !tokens![0]!.cell.text.endsWith(":") && roleAt(tokens![0]!) !== "range");
-  const [left, right] = [cells[cells.indexOf(own) - 1], cells[cells.indexOf(own) + 1]];
-  const over = byCell(above).find((tokens) => overlapOf(tokens[0]!.cell, range) > 0 && !tokens.some(isLimits));
-  const heading = hasValue ? columnOf(range)?.tokens : undefined;
-  const hasSiblings = run.some((token) => token.cell !== range.cell && isLimits(token) && roleAt(token) !== "value");
-  return [left, right, over].find(isApart) ?? (hasSiblings && heading ? heading : inCell);
+  const isOwnFlag = ([first]: Token[]) =>
+    isOwnLine && isFlag(first) && !endsInColon(first!) && roleAt(first!) !== "range";
+  const over = byCell(above).find((tokens) => overlapOf(tokens[0]!.cell, range) > 0);
+  const nearby = [cells[at - 1], cells[at + 1], over].filter(isLabel).find((tokens) => !isOwnFlag(tokens));
+  const hasSiblings =
+    isOwnLine && run.some((token) => token.cell !== range.cell && isLimits(token) && roleAt(token) !== "value");
+  return nearby ?? (hasSiblings ? columnOf(range)?.tokens : undefined) ?? inCell;
 }
 
 /** Limits in columns of their own, with no dash between them. */
@@ -101,12 +108,9 @@ export function rangesIn(lines: Token[][], values: Token[]): PrintedRange[] {
   const own = ranges.find(({ tokens }) => lines[0]!.includes(tokens[0]!));
   if (own && mentions(own.label, ...BAND_TERMS)) return ranges;
   // Where the row prints a range with no label, ranges outside its column belong to a note.
-  if (own)
-    return ranges.filter(
-      ({ tokens: [token] }) =>
-        token!.cell.line === own.tokens[0]!.cell.line ||
-        Math.abs(token!.cell.left - own.tokens[0]!.cell.left) < COLUMN_SLACK * token!.cell.size,
-    );
+  const isInColumn = ({ cell }: Token, ownCell: Cell) =>
+    cell.line === ownCell.line || Math.abs(cell.left - ownCell.left) < COLUMN_SLACK * cell.size;
+  if (own) return ranges.filter(({ tokens }) => isInColumn(tokens[0]!, own.tokens[0]!.cell));
   const split = splitRange(lines[0]!.filter((token) => !values.includes(token)));
   return split ? [split, ...ranges] : ranges;
 }

@@ -14,37 +14,46 @@ const LONGEST_HEADING = 8;
 
 const statedIn = (tokens: Token[]) => SPECIMEN_TERMS.find(([, term]) => mentions(tokens, term))?.[0];
 
+/** The specimen that a line without results announces. */
+function announcedBy({ cells, tokens }: Line): Specimen | undefined {
+  const headings = cells.filter((cell) => cell.tokens.length <= LONGEST_HEADING);
+  const words = headings.flatMap((cell) => cell.tokens);
+  const isBlankResult = tokens.some((token) => is(token, "interval")) || (words.length === 1 && cells.length > 1);
+  if (isBlankResult) return undefined;
+  if (!mentions(words, "blood")) return statedIn(words);
+  // "Urine chemistry" is urine, but "Specimens: serum, urine" is a list.
+  const isList = headings.some(({ text }) => /:.*[,+&]/.test(text));
+  return isList ? "blood" : (statedIn(words) ?? "blood");
+}
+
+function specimenOf(draft: Draft, known: Specimen[], section: Specimen): Specimen {
+  const name = draft.name.flat();
+  // The LCR of P-LCR is not the French for spinal fluid.
+  const stated = statedIn(
+    [...name, ...draft.fields].filter((token) => token.cell.text[token.start - 1] !== "-" || token.text.length > 3),
+  );
+  if (stated) return stated;
+  if (mentions(name, "serum")) return "blood";
+  if (section !== "blood") return section;
+  return known.includes("blood") ? "blood" : (known[0] ?? "blood");
+}
+
 /** Each draft's specimen: what its own line states, or else the heading above it, or else the catalogue. */
 export function specimensOf(drafts: Draft[], lines: Line[]): Map<Draft, Specimen> {
   const specimens = new Map<Draft, Specimen>();
-  const draftsByLine = new Map<Line, Draft[]>();
-  for (const draft of drafts) draftsByLine.set(lineOf(draft), [...(draftsByLine.get(lineOf(draft)) ?? []), draft]);
-
-  let section: Specimen | undefined;
+  let section: Specimen = "blood";
   // A later heading that names no specimen may be a part of the section, or the start of another.
   let mayHaveEnded = false;
   for (const line of lines) {
-    const onLine = draftsByLine.get(line) ?? [];
-    const headings = onLine.length > 0 ? [] : line.cells.filter(({ tokens }) => tokens.length <= LONGEST_HEADING);
-    const words = headings.flatMap(({ tokens }) => tokens);
-    const stated = statedIn(words);
-    const saysBlood = mentions(words, "blood");
-    // "Urine chemistry" is urine, but "Specimens: serum, urine" is a list.
-    const isList = saysBlood && headings.some(({ text }) => /[,+&]/.test(text) && text.includes(":"));
-    const isBlankResult =
-      line.tokens.some((token) => is(token, "interval")) || (words.length === 1 && line.cells.length > 1);
-    if ((stated ?? saysBlood) && !isBlankResult)
-      [section, mayHaveEnded] = [isList ? undefined : (stated ?? "blood"), false];
-    else if (headings.length === 1 && line.cells.length === 1) mayHaveEnded = true;
+    const onLine = drafts.filter((draft) => lineOf(draft) === line);
+    const announced = onLine.length === 0 ? announcedBy(line) : undefined;
+    if (announced) [section, mayHaveEnded] = [announced, false];
+    else if (onLine.length === 0 && line.cells.length === 1) mayHaveEnded = true;
 
     for (const draft of onLine) {
       const known = testsFor(nameOf(draft)).map(({ specimen }) => specimen);
-      if (mayHaveEnded && section && known.length > 0 && known.every((specimen) => specimen === "blood"))
-        section = "blood";
-      const saysSerum = mentions(draft.name.flat(), "blood") && !known.includes(section ?? "blood");
-      const usual = known.length === 0 || known.includes("blood") ? "blood" : known[0]!;
-      const bySection = section && section !== "blood" && !saysSerum ? section : usual;
-      specimens.set(draft, statedIn([...draft.name.flat(), ...draft.fields]) ?? bySection);
+      if (mayHaveEnded && known.length > 0 && known.every((specimen) => specimen === "blood")) section = "blood";
+      specimens.set(draft, specimenOf(draft, known, section));
     }
   }
   return specimens;

@@ -46,6 +46,7 @@ export const dutch: Language = {
     billing: "factuur, prijs, bedrag",
     printedDate: "afgedrukt, afdrukdatum, printdatum",
     timePoint: "minuten, uur, nuchter",
+    serum: "serum, plasma",
     collectedDate: "afname, afnamedatum, afgenomen, prikdatum, bloedafname, monstername, staalname",
     plainDate: "onderzoeksdatum",
     receivedDate: "ontvangst, ontvangen, ontvangstdatum, aanvraag, aanvraagdatum",

@@ -90,6 +90,7 @@ export const english: Language = {
     billing: "invoice, receipt, bill, price, amount due, subtotal, qty, payment, charges",
     printedDate: "printed, generated, created",
     timePoint: "min, mins, minutes, h, hr, hrs, hour, hours, baseline, fasting",
+    serum: "serum, plasma",
     collectedDate: `collected, collection, coll, drawn, draw, sampled, sampling, sample date, specimen date,
       date of sample, taken, date of service, observation date, obtained, labs from, results from`,
     plainDate: "date, dated, test date, date of test, lab test, tested, performed, exam date, visit",

@@ -49,6 +49,7 @@ export const french: Language = {
     billing: "facture, prix, montant, honoraires",
     printedDate: "imprimé",
     timePoint: "heure, heures, à jeun",
+    serum: "sérum, sérique",
     collectedDate: "prélevé, prélevés, prélevée, prélèvement, recueil, recueilli",
     plainDate: "du",
     receivedDate: "reçu, réception, enregistré, prescrit, prescrite, prescription, demande",

@@ -54,6 +54,7 @@ export const german: Language = {
     billing: "rechnung, betrag, preis, rechnungsbetrag",
     printedDate: "druck, druckdatum, gedruckt",
     timePoint: "minuten, std, stunde, stunden, nüchtern, basal",
+    serum: "serum, plasma",
     collectedDate: `entnahme, entnahmedatum, entnahmezeit, entnommen, abnahme, abnahmedatum, abnahmezeit, abgenommen,
       probenahme, probennahme, probenentnahme, blutentnahme, blutabnahme, labor vom, laborwerte vom`,
     plainDate: "datum, vom, untersuchungsdatum",

@@ -46,6 +46,7 @@ export const italian: Language = {
     billing: "fattura, prezzo, importo",
     printedDate: "stampa, stampato",
     timePoint: "minuti, ora, ore, basale, tempo",
+    serum: "siero, sierico",
     collectedDate: "prelievo, prelevato, raccolta",
     plainDate: "del",
     receivedDate: "accettazione, accettato, richiesta, ricevuto",

@@ -76,6 +76,8 @@ export interface Vocabulary {
 
   /** Words of a heading or a name that give away the specimen. */
   blood: string;
+  /** Unlike "blood", these never name something found in urine. */
+  serum: string;
   urine: string;
   stool: string;
   saliva: string;

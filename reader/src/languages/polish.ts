@@ -49,6 +49,7 @@ export const polish: Language = {
     billing: "faktura, cena, kwota",
     printedDate: "wydruku",
     timePoint: "minut, godz, godzinie, na czczo",
+    serum: "surowicy, osoczu",
     collectedDate: "pobrania, pobranie, pobrano",
     plainDate: "data badania, dnia",
     receivedDate: "przyjęcia, przyjęto, rejestracji, zlecenia",

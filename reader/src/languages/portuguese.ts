@@ -46,6 +46,7 @@ export const portuguese: Language = {
     billing: "fatura, preço, qtd, recibo, orçamento",
     printedDate: "impresso, impressão",
     timePoint: "minutos, jejum",
+    serum: "soro, sérico, sérica",
     collectedDate: "coleta, coletado, colheita, colhido",
     plainDate: "data",
     receivedDate: "recebido, recebimento, entrada, atendimento, cadastro, pedido, inscrição",

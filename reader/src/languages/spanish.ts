@@ -57,6 +57,7 @@ export const spanish: Language = {
     billing: "factura, precio, importe, presupuesto",
     printedDate: "impresión, impreso",
     timePoint: "minutos, hora, horas, ayunas",
+    serum: "suero, sérico, sérica",
     collectedDate: `toma, toma de muestra, extracción, recolección, obtención, recogida, muestreo, fecha de muestra,
       fecha muestra`,
     plainDate: "fecha",

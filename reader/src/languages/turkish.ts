@@ -45,6 +45,7 @@ export const turkish: Language = {
     billing: "fatura, fiyat, tutar",
     printedDate: "basım, yazdırma",
     timePoint: "dk, dakika, saat, açlık",
+    serum: "serum, plazma",
     collectedDate: `numune alma, numune alım, numune alınma, örnek alma, örnek alım, alınma, alım, numune tarihi,
       örnek tarihi`,
     plainDate: "tarih, tarihi",

@@ -1,17 +1,15 @@
-import { testsFor } from "../fields/names";
 import { best } from "../weighing";
 import { overlapOf } from "./geometry";
 import { isRange, isUnit } from "./kinds";
-import { is, textOf, type Cell, type Draft, type Line } from "./model";
-import { nameIn } from "./naming";
+import { is, type Cell, type Draft, type Line } from "./model";
+import { nameIn, namesKnownTest } from "./naming";
 
 /** How many lines of units and ranges may stand between the names and the first date. */
 const HEADER_DEPTH = 3;
 
 const holdsNumber = ({ tokens }: Cell) => is(tokens[0], "number", "bound");
 const isDated = ({ cells, tokens }: Line) =>
-  is(tokens[0], "date") && cells.slice(1).some(holdsNumber) && !cells.some(isKnown);
-const isKnown = ({ tokens }: Cell) => testsFor(textOf(nameIn(tokens))).length > 0;
+  is(tokens[0], "date") && cells.slice(1).some(holdsNumber) && !cells.some(namesKnownTest);
 
 function draftsUnder(names: Line, notes: Line[], row: Line): Draft[] {
   return row.cells.slice(1).flatMap((cell) => {
@@ -41,7 +39,8 @@ export function flowsheetDrafts(lines: Line[]): Draft[] {
     if (!isDated(line) || (first > 0 && isDated(lines[first - 1]!))) return [];
     const above = lines.slice(Math.max(0, first - HEADER_DEPTH - 1), first);
     const at = above.findLastIndex(
-      ({ cells }) => !cells.some(holdsNumber) && cells.filter(isKnown).length > Math.max(1, cells.length / 2 - 1),
+      ({ cells }) =>
+        !cells.some(holdsNumber) && cells.filter(namesKnownTest).length > Math.max(1, cells.length / 2 - 1),
     );
     if (at < 0) return [];
     const end = lines.findIndex((other, index) => index > first && !isDated(other));

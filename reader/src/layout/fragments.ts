@@ -1,9 +1,8 @@
-import { testsFor } from "../fields/names";
 import { roleAt, support, type ColumnFinder } from "./columns";
 import { leadingValue } from "./drafts";
 import { isNumeric, isRange, isTextResult, isUnit, isValueLabel } from "./kinds";
 import { has, is, mentions, type Cell, type Line } from "./model";
-import { isNaming } from "./naming";
+import { isNaming, namesKnownTest } from "./naming";
 
 const tokensOf = (cells: Cell[]) => cells.flatMap(({ tokens }) => tokens);
 const namesTest = ({ tokens }: Cell) => isNaming(tokens);
@@ -14,14 +13,14 @@ const holdsField = (cell: Cell) =>
 const namesLeadingValue = (cell: Cell) =>
   cell.line.columns.some(({ role }) => role === "name")
     ? roleAt(cell.tokens[0]!) === "name"
-    : testsFor(cell.text).length > 0 || !mentions(cell.tokens, "method");
+    : namesKnownTest(cell) || !mentions(cell.tokens, "method");
 
 /** Whether a naming cell is followed by a value of its own. */
 function hasOwnValue(cell: Cell, later: Cell[]): boolean {
   const nextName = later.findIndex(namesTest);
   const own = tokensOf([cell, ...(nextName < 0 ? later : later.slice(0, nextName))]).slice(1);
   if (own.some((token, at) => is(token, "number") && (isUnit(own[at + 1]) || own.some(isRange)))) return true;
-  return own.some((token) => is(token, "number", "bound") || isTextResult(token)) && testsFor(cell.text).length > 0;
+  return own.some((token) => is(token, "number", "bound") || isTextResult(token)) && namesKnownTest(cell);
 }
 
 /** Whether a naming cell starts another test, or is a method, a note or a result in words of the test before it. */
@@ -36,7 +35,7 @@ function startsTest(cell: Cell, earlier: Cell[], later: Cell[], findColumn: Colu
   const gap = { ...cell, left: earlier.at(-1)!.right, right: cell.left };
   const passesValues = earlier.some(holdsField) || (findColumn(gap, cell.line).neighbours.value ?? 0) > 0;
   if (support(column, "name") > 0.5 && passesValues) return true;
-  if (support(column, "value", "unit", "range") >= 0.5 && testsFor(cell.text).length === 0) return false;
+  if (support(column, "value", "unit", "range") >= 0.5 && !namesKnownTest(cell)) return false;
   if (![cell, ...later].some(holdsField)) return cell.line.columns.length === 0 || support(column, "other") === 0;
   if (!earlier.some(holdsField) || column.header.other) return false;
   return cell.text.includes(":") || hasOwnValue(cell, later);

@@ -11,6 +11,8 @@ import { has, is, type Cell, type Lexeme, type Line, type Token } from "./model"
 import { phraseLines, wording, type Phrase } from "./phrases";
 
 const LONGEST_NAME = 7;
+/** Longer runs are signatures and encoded data. A name with its dotted line is shorter. */
+const LONGEST_WORD = 250;
 
 /** In a cell that is a test's whole name, as `CA 19-9` or `C-Reactive Protein` is, nothing is a value. */
 function lexemesOf(text: string, { source }: PageWords): Lexeme[] {
@@ -58,7 +60,7 @@ function cellOf(phrase: Phrase, line: Line): Cell {
 export function linesOf(page: PageWords): Line[] {
   const words = page.words
     .map((word) => ({ ...word, text: plainCharacters(word.text) }))
-    .filter(({ text }) => text !== "")
+    .filter(({ text }) => text !== "" && text.length <= LONGEST_WORD)
     .map((word) => (page.source === "ocr" ? repairLabel(repairDigits(word)) : word));
   const rows = phraseLines({ ...page, words });
   mendRanges(rows);

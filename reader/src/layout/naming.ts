@@ -1,7 +1,7 @@
-import { isKnownTest, tidyName } from "../fields/names";
+import { isKnownTest, testsFor, tidyName } from "../fields/names";
 import { isRepairableUnit } from "../fields/units";
 import { endsInColon, isFlag, isNumeric, isPlainWord, isRange, isTextResult, isUnit } from "./kinds";
-import { has, is, textOf, type Draft, type Token } from "./model";
+import { has, is, textOf, type Cell, type Draft, type Token } from "./model";
 
 const TIME_POINT = /^(?:\+?\d{1,3} ?(?:['’′]|[Mm]in\p{L}*\.?|MIN|h|[Hh]rs?|[Hh]ours?)|\d\d?:\d\d)$/u;
 
@@ -39,7 +39,7 @@ const isUnitOfName = (token: Token) =>
 const isLoneSign = (token: Token) =>
   is(token, "mark") && !/[%#]/.test(token.text) && token.cell.text[token.start - 1] === " ";
 
-/** The name in a cell, without its label or the unit, range or flag that follows it there. */
+/** The name in a cell, without the label or flag before it, or the unit, range or flag after it. */
 export function nameIn(tokens: Token[]): Token[] {
   const rangeAt = tokens.findIndex(
     (token, at) => at > 0 && isRange(token) && !isPartOfName(token) && !isPlainWord(tokens[at + 1]),
@@ -50,5 +50,11 @@ export function nameIn(tokens: Token[]): Token[] {
   const isField = (token: Token) =>
     isUnitOfName(token) || isLoneSign(token) || is(token, "date") || leadsToRange(token);
   while (name.length > 1 && isField(name.at(-1)!)) name.pop();
-  return name.length > 1 && has(name[0], "nameHeading") && endsInColon(name[0]!) ? name.slice(1) : name;
+  const [first, ...rest] = name;
+  const isLabel = has(first, "nameHeading") && endsInColon(first!);
+  const isOwnFlag =
+    isFlag(first) && /^[A-Z] /.test(textOf(name)) && !isKnownTest(textOf(name)) && isKnownTest(textOf(rest));
+  return rest.length > 0 && (isLabel || isOwnFlag) ? rest : name;
 }
+
+export const namesKnownTest = ({ tokens }: Cell) => testsFor(textOf(nameIn(tokens))).length > 0;

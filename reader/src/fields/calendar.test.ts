@@ -63,3 +63,8 @@ test.each([
 ])("results take their own dates from %s", (_, text) => {
   expect(datedValues(text)).toEqual(["2023-03-14 101", "2023-09-20 88"]);
 });
+
+test("the day that results were ready is not their date", () => {
+  const text = "Collected: 7 Apr 2021\nTest       Result      Date\nGlucose    88 mg/dL    9 Apr 2021";
+  expect(datedValues(text)).toEqual(["2021-04-07 88"]);
+});
