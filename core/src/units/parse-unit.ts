@@ -43,7 +43,7 @@ const REWRITES: [RegExp, string][] = [
 ];
 
 // Superscripts often reach us flattened: 109/L is 10^9/L.
-const POWER_OF_TEN = /^[x*]?(?:10(?:\^|\*\*?|e\+?|exp)?(3|4|5|6|9|12)|(1000000|1000))x?/;
+const POWER_OF_TEN = /^[x*]?(?:(?:10(?:\^|\*\*?|e\+?|exp)?|e)(3|4|5|6|9|12)|(1000000|1000))x?/;
 
 function parseNumerator(text: string): Term | undefined {
   if (text === "" || text === "1") return { dimension: "", power: 0 };
