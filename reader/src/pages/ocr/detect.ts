@@ -96,7 +96,7 @@ function traceOf(mark: Point[], angle: number, pixelSize: number): Trace {
 /** Finds the text in `view`, and gives it in the picture that `place` maps the view's pixels to. */
 export async function detect(view: Patch, place: (point: Point) => Point) {
   const { detector } = await loadModels();
-  const marks = connectedMarks(await detector(view.data, view), view.width).map((mark) => mark.map(place));
+  const marks = connectedMarks(await detector(view), view.width).map((mark) => mark.map(place));
   const [zero, right, down] = [place({ x: 0, y: 0 }), place({ x: 1, y: 0 }), place({ x: 0, y: 1 })];
   const pixelSize = Math.sqrt(
     Math.abs((right.x - zero.x) * (down.y - zero.y) - (right.y - zero.y) * (down.x - zero.x)),

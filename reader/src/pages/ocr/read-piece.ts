@@ -44,7 +44,9 @@ function needsCare(word: Span, piece: Piece, { characters }: Attempt) {
   const unexplained = Math.max(Math.min(...xs) - word.left, word.right - Math.max(...xs));
   const strokes = piece.strokes.filter(({ left }) => isWithin(word, left, 0.01 * word.size));
   return (
-    word.confidence < 0.85 || unexplained > 0.62 * word.size || strokes.length > word.text.replace("%", "0/0").length
+    word.confidence < (isNumber(word) ? 0.85 : 0.75) ||
+    unexplained > 0.62 * word.size ||
+    strokes.length > word.text.replace("%", "0/0").length
   );
 }
 

@@ -40,24 +40,26 @@ const countNumbers = (words: Span[]) => words.filter(({ text }) => NUMBER.test(t
  * paragraph is read only until a line of it proves to be prose. Above the results, one may give the date or the patient.
  */
 export async function readPieces(sheet: Sheet, pieces: Piece[]) {
+  const rows = rowsOf(pieces);
+  const read = async (row: Piece[], index: number) =>
+    (await Promise.all(cutAtSpaces(row[index]!).map((part) => readPiece(sheet, part, row[index - 1])))).flat();
+  const long = pieces.filter(isLong);
+  const mayBeProse = (piece: Piece, row: Piece[]) =>
+    piece === row.at(-1) && long.some((line) => carriesOn(piece, line));
+  // All that is sure to be needed is asked for at once, which keeps both cores busy.
+  const early = await Promise.all(
+    rows.map((row) => Promise.all(row.map((piece, index) => (mayBeProse(piece, row) ? undefined : read(row, index))))),
+  );
+
   const words: Span[] = [];
   const prose: Piece[] = [];
   let resultRows = 0;
-  for (const row of rowsOf(pieces)) {
+  for (const [level, row] of rows.entries()) {
     const inRow: Span[] = [];
     for (const [index, piece] of row.entries()) {
       // A long line beside a number is a cell of its row, such as a range with its conditions.
-      if (
-        resultRows >= 2 &&
-        countNumbers(inRow) === 0 &&
-        piece === row.at(-1) &&
-        prose.some((line) => carriesOn(piece, line))
-      ) {
-        prose.push(piece);
-        continue;
-      }
-      const inPiece: Span[] = [];
-      for (const part of cutAtSpaces(piece)) inPiece.push(...(await readPiece(sheet, part, row[index - 1])));
+      const isSkipped = resultRows >= 2 && countNumbers(inRow) === 0 && prose.some((line) => carriesOn(piece, line));
+      const inPiece = early[level]![index] ?? (isSkipped ? [] : await read(row, index));
       if (isLong(piece) && inPiece.filter(({ text }) => /\d/.test(text)).length < 2) prose.push(piece);
       inRow.push(...inPiece);
     }

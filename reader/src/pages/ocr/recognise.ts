@@ -1,4 +1,4 @@
-import { clamp } from "../geometry";
+import { clamp, sum } from "../geometry";
 import type { Piece } from "./ink";
 import { loadModels } from "./models";
 import { sample, type Patch, type Sheet } from "./sample";
@@ -54,6 +54,8 @@ function strip(sheet: Sheet, { left, right, baseline, size, paper, ink }: Piece,
   return { patch: { data, width, height } satisfies Patch, start, stride: STEP * pixel };
 }
 
+const shapeOf = (text: string) => (text === "," ? "." : text === "I" ? "l" : text.toLowerCase());
+
 function bestGuess(odds: Float32Array, alphabet: string[], weigh: (text: string) => number) {
   const likely = new Map<string, number>();
   for (let index = 0; index < odds.length; index++) {
@@ -62,7 +64,9 @@ function bestGuess(odds: Float32Array, alphabet: string[], weigh: (text: string)
   let best = { text: "", confidence: 0 };
   for (const [text, confidence] of likely)
     if (confidence * weigh(text) > best.confidence * weigh(best.text)) best = { text, confidence };
-  return best;
+  // Doubt between look-alikes is for the words around them to settle, and another look would not lessen it.
+  const alike = [...likely].filter(([text]) => shapeOf(text) === shapeOf(best.text));
+  return { text: best.text, confidence: sum(alike.map(([, chance]) => chance)) };
 }
 
 /** The recogniser drops thin characters and spaces far more often than it invents them, so "nothing here" counts for less. */
@@ -86,7 +90,7 @@ export async function recognise(sheet: Sheet, piece: Piece, look: Look, lead?: P
   const { recogniser, alphabet: letters } = await loadModels();
   const { patch, start, stride } = strip(sheet, piece, look);
   const shown = lead ? joined(strip(sheet, lead, look).patch, patch) : patch;
-  const guesses = (await recogniser(shown.data, shown)).subarray(((shown.width - patch.width) / STEP) * letters.length);
+  const guesses = (await recogniser(shown)).subarray(((shown.width - patch.width) / STEP) * letters.length);
   const stepAt = (step: number) => guesses.subarray(step * alphabet.length, (step + 1) * alphabet.length);
 
   const isLone = piece.right - piece.left < 0.62 * piece.size;

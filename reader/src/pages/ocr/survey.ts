@@ -80,7 +80,11 @@ async function legibility(grey: Pixels, trace: Trace, angle: number) {
 async function isUpsideDown(grey: Pixels, { traces, angle }: Detection) {
   let lead = 0;
   for (const trace of traces.toSorted((a, b) => b.spine.length - a.spine.length).slice(0, 16)) {
-    lead += (await legibility(grey, trace, angle + Math.PI)) - (await legibility(grey, trace, angle));
+    const [asItIs, turnedOver] = await Promise.all([
+      legibility(grey, trace, angle),
+      legibility(grey, trace, angle + Math.PI),
+    ]);
+    lead += turnedOver - asItIs;
     if (Math.abs(lead) > 12) break;
   }
   return lead > 0;
