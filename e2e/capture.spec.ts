@@ -199,6 +199,7 @@ test("acceptance 11: a sixth reading in a month meets the limit, and manual entr
 
   await button(page, "Enter manually").click();
   await expect(page.getByRole("img", { name: "Page 1 of the original" })).toBeVisible();
+  await expect(page.getByText("When was the sample taken?")).toBeVisible();
   await field(page, "Date of all these results").fill("2026-03-12");
   await field(page, "Test name").fill("Glucose");
   await field(page, "Value").fill("108");

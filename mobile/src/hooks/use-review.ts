@@ -3,6 +3,8 @@ import {
   EMPTY_DRAFT,
   type Biomarker,
   type DocumentWithRows,
+  type ExtractedRow,
+  type HealthDocument,
   type Result,
   type ReviewDraft,
   type ReviewSource,
@@ -47,24 +49,27 @@ function useRows(profileId: string, source: ReviewSource, draftKey: string) {
 
 export type Review = ReturnType<typeof useRows>;
 
+const NO_ROWS: ExtractedRow[] = [];
+
+function useSource(rows: ExtractedRow[], document: HealthDocument | undefined): ReviewSource {
+  const { reportDate = null, reportDateDoubt = null } = document ?? {};
+  const addedOn = document && localDate(document.uploadedAt);
+  const eventDate = document?.eventDate ?? today();
+  const isDatePreset = eventDate === addedOn && !document?.savedAt;
+  return useMemo(
+    () => ({ rows, reportDate, reportDateDoubt, eventDate, isDatePreset }),
+    [rows, reportDate, reportDateDoubt, eventDate, isDatePreset],
+  );
+}
+
 /** A report's rows with the user's draft over them. */
 export function useReview(document: DocumentWithRows): Review {
-  const { id, profileId, rows, reportDate, reportDateDoubt } = document;
-  const addedOn = localDate(document.uploadedAt);
-  const eventDate = document.eventDate ?? addedOn;
-  const source = useMemo(
-    () => ({ rows, reportDate, reportDateDoubt, eventDate, isDatePreset: eventDate === addedOn }),
-    [rows, reportDate, reportDateDoubt, eventDate, addedOn],
-  );
-  return useRows(profileId, source, `review-${id}`);
+  return useRows(document.profileId, useSource(document.rows, document), `review-${document.id}`);
 }
 
 /** Rows typed by hand, for a document or for none. */
-export function useManualEntry(profileId: string, document?: DocumentWithRows): Review {
-  const eventDate = document?.eventDate ?? today();
-  const source = useMemo(
-    () => ({ rows: [], reportDate: null, reportDateDoubt: null, eventDate, isDatePreset: false }),
-    [eventDate],
-  );
-  return useRows(profileId, source, `manual-${document?.id ?? profileId}`);
+export function useManualEntry(profileId: string, document?: HealthDocument): Review {
+  // The date of a document with results has been chosen already.
+  const dated = document?.savedAt ? { ...document, reportDate: null, reportDateDoubt: null } : document;
+  return useRows(profileId, useSource(NO_ROWS, dated), `manual-${document?.id ?? profileId}`);
 }

@@ -3,8 +3,9 @@ import { useEffect, useRef } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 import { useSize } from "@/hooks/use-size";
 import type { Picture } from "@/lib/capture/framing";
-import { centredOn, lineScale } from "@/lib/capture/page-view";
+import { centredOn, levelled, lineScale, markOf, turnedAbout } from "@/lib/capture/page-view";
 import { PlacedPage } from "./placed-page";
+import { Shade } from "./shade";
 
 // Heights of print on screen, in points.
 const LEGIBLE = 12;
@@ -15,6 +16,8 @@ const MAX_STRIP = 104;
 interface StripProps {
   page: Picture;
   line: Box;
+  /** How far the line is off level. */
+  radians: number;
   /** The part of the line to frame. */
   mark: Box;
   width: number;
@@ -22,9 +25,10 @@ interface StripProps {
   onPress: () => void;
 }
 
-function Strip({ page, line, mark, width, label, onPress }: StripProps) {
+function Strip({ page, line, radians, mark, width, label, onPress }: StripProps) {
   const scale = lineScale(line, page, width);
   const room = { width, height: Math.min(MAX_STRIP, Math.max(MIN_STRIP, mark.height * page.height * scale + 20)) };
+  const view = centredOn({ ...line, y: mark.y, height: mark.height }, scale, page, room);
   return (
     <Pressable
       role="button"
@@ -33,20 +37,20 @@ function Strip({ page, line, mark, width, label, onPress }: StripProps) {
       className="overflow-hidden rounded-lg bg-paper active:opacity-80"
       style={room}
     >
-      <PlacedPage
-        page={page}
-        line={mark}
-        variant="strip"
-        view={centredOn({ ...line, y: mark.y, height: mark.height }, scale, page, room)}
-      />
+      <View className="absolute inset-0" style={turnedAbout(markOf(line, view, page), -radians)}>
+        <PlacedPage page={page} view={view} />
+      </View>
+      <Shade around={markOf(mark, view, page)} variant="strip" />
     </Pressable>
   );
 }
 
-/** How far along its line a field is printed. Only the value's place is known; unit and range follow it. */
+/** How far along its line a field is printed. A unit follows its value, or ends the line after a range. */
 function placeOf(field: Doubt["field"], line: LineBox) {
-  const value = line.value ? (line.value.x + line.value.width / 2 - line.x) / line.width : 0.5;
-  return { name: 0, value, date: value, unit: (value + 1) / 2, range: 1 }[field];
+  const along = (part: Box | undefined) => part && (part.x + part.width / 2 - line.x) / line.width;
+  const [value = 0.5, range = 1] = [along(line.value), along(line.range)];
+  const endsWithRange = !line.range || line.range.x + line.range.width >= line.x + line.width - 0.01;
+  return { name: 0, value, date: value, unit: endsWithRange ? (value + range) / 2 : 1, range }[field];
 }
 
 interface LineCropProps {
@@ -58,7 +62,8 @@ interface LineCropProps {
 }
 
 /** One line of the original: whole, and below that magnified, where the whole is too small to read. */
-export function LineCrop({ page, line, field, onPress }: LineCropProps) {
+export function LineCrop({ page, field, onPress, ...placed }: LineCropProps) {
+  const { line, radians } = levelled(placed.line, page);
   const [room, onLayout] = useSize();
   const magnifier = useRef<ScrollView>(null);
   const width = room?.width ?? 0;
@@ -68,7 +73,7 @@ export function LineCrop({ page, line, field, onPress }: LineCropProps) {
   const aim = () => void magnifier.current?.scrollTo({ x, animated: false });
   useEffect(aim, [x]);
 
-  const strip = { page, line, onPress };
+  const strip = { page, line, radians, onPress };
   return (
     <View onLayout={onLayout} className="min-h-touch gap-1">
       {width > 0 && <Strip {...strip} mark={line} width={width} label="Show this line on its page" />}
@@ -83,7 +88,7 @@ export function LineCrop({ page, line, field, onPress }: LineCropProps) {
         >
           <Strip
             {...strip}
-            mark={(field === "value" && line.value) || line}
+            mark={((field === "value" || field === "range") && line[field]) || line}
             width={magnified}
             label="The same line, magnified"
           />

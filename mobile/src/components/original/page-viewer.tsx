@@ -1,4 +1,4 @@
-import type { Box, HealthDocument } from "@lab-tracker/core";
+import type { LineBox, HealthDocument } from "@lab-tracker/core";
 import { useState } from "react";
 import { View } from "react-native";
 import { EmptyState, IconButton, LoadingState, Text } from "@/components/ui";
@@ -12,7 +12,7 @@ interface PageViewerProps {
   /** Counts from 1. */
   startPage?: number;
   /** A line of the start page, to mark. */
-  line?: Box;
+  line?: LineBox;
 }
 
 /** A document's pages, one at a time, filling its parent. */

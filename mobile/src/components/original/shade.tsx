@@ -7,10 +7,8 @@ const VARIANTS = {
   strip: { shade: "bg-paper/60", frame: "rounded border border-deep bg-accent/10" },
 };
 
-export type ShadeVariant = keyof typeof VARIANTS;
-
 /** Frames a part of the picture under it, given in pixels, and veils the rest. */
-export function Shade({ around, variant }: { around: Box; variant: ShadeVariant }) {
+export function Shade({ around, variant }: { around: Box; variant: keyof typeof VARIANTS }) {
   const { shade, frame } = VARIANTS[variant];
   const { x, y, width, height } = around;
   const sides = [

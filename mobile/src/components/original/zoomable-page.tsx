@@ -1,19 +1,30 @@
-import type { Box } from "@lab-tracker/core";
+import type { LineBox } from "@lab-tracker/core";
 import { useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { IconButton } from "@/components/ui";
 import type { Picture, Size } from "@/lib/capture/framing";
-import { openingView, settled, zoomed, type PageView } from "@/lib/capture/page-view";
+import { levelled, markOf, openingView, settled, turnedAbout, zoomed, type PageView } from "@/lib/capture/page-view";
 import { PlacedPage } from "./placed-page";
+import { Shade } from "./shade";
 
 const STEP = 1.6;
+
+function LineMark({ line, view, page }: { line: LineBox; view: PageView; page: Size }) {
+  const level = levelled(line, page);
+  const mark = markOf(level.line, view, page);
+  return (
+    <View className="absolute inset-0" style={turnedAbout(mark, level.radians)}>
+      <Shade around={mark} variant="line" />
+    </View>
+  );
+}
 
 interface ZoomablePageProps {
   page: Picture;
   room: Size;
   label: string;
-  line?: Box;
+  line?: LineBox;
 }
 
 /** A page to drag, pinch or double-tap, with buttons for one hand or a mouse. */
@@ -45,7 +56,8 @@ export function ZoomablePage({ page, room, label, line }: ZoomablePageProps) {
     <>
       <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={label} collapsable={false} className="absolute inset-0 overflow-hidden">
-          <PlacedPage page={page} view={view} line={line} variant="line" />
+          <PlacedPage page={page} view={view} />
+          {line && <LineMark line={line} view={view} page={page} />}
         </View>
       </GestureDetector>
       <View className="absolute bottom-2 right-2 flex-row rounded-full border border-edge bg-page/90">

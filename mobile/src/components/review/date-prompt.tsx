@@ -7,7 +7,7 @@ import { DateDialog } from "./date-dialog";
 import { Note } from "./row-notes";
 
 function wording({ printed, doubt }: DateQuestion) {
-  if (!printed) return "No date was found on the report. When was the sample taken?";
+  if (!printed) return "No date was read from the report. When was the sample taken?";
   if (doubt) return `${doubt} Which date is right?`;
   return "The report has its own date. Which one is right?";
 }

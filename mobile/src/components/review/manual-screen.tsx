@@ -1,6 +1,7 @@
 import {
   chooseDate,
   dateFor,
+  dateQuestions,
   hasFaults,
   isBlank,
   MAIN_DATE,
@@ -20,6 +21,7 @@ import { useSaveResults } from "@/hooks/use-save-results";
 import { newId } from "@/lib/actions";
 import { countOf, formatDate, joinFacts } from "@/lib/format";
 import { DateInput } from "./date-input";
+import { DatePrompt } from "./date-prompt";
 import { MatchField } from "./match-field";
 import { OriginalPane } from "./original-pane";
 import { ReviewItem } from "./review-item";
@@ -45,6 +47,7 @@ function ManualForm({ document, next, review }: ManualProps & { review: Review }
     eventDate: document && !document.savedAt ? date : undefined,
     next,
   });
+  const [question] = saving.rowsBeingSaved ? [] : dateQuestions(source, draft);
   const rows = saving.rowsBeingSaved ?? editor.rows;
   const row = rows.find(({ id }) => id === editor.row.id) ?? editor.row;
   const entered = rows.filter((other) => other !== row && !isBlank(other)).reverse();
@@ -63,7 +66,7 @@ function ManualForm({ document, next, review }: ManualProps & { review: Review }
     if (!after) return;
     if (after.every((other) => other.id !== row.id || isBlank(other))) return editor.showFaults();
     // A draft that is finished tomorrow must not move to tomorrow.
-    setDate(date);
+    if (!question) setDate(date);
     editor.open(newId());
     name.current?.focus();
   }
@@ -93,7 +96,9 @@ function ManualForm({ document, next, review }: ManualProps & { review: Review }
           <>
             {saving.error ? <Notice tone="danger" title="Not saved" message={saving.error} /> : null}
             <EditorNotes row={row} />
-            {row.include && openConcerns(row).length > 0 ? (
+            {question ? (
+              <DatePrompt question={question} documentDate={source.eventDate} onChoose={setDate} />
+            ) : row.include && openConcerns(row).length > 0 ? (
               <Button icon="checkmark" label="Looks right" onPress={editor.accept} />
             ) : (
               <View className="flex-row gap-2">

@@ -12,5 +12,5 @@ export function limitMessage(resetsOn: string | undefined) {
 /** The server's reason, unless it only repeats the title. */
 export function failureMessage(reason: string | undefined) {
   const cause = reason?.replace(new RegExp(`^${FAILED_TITLE}[.:]?\\s*`), "");
-  return `${cause ? `${cause} ` : ""}The document is kept, and no reading was used.`;
+  return `${cause ? `${cause} ` : ""}The file is kept, and no reading was used.`;
 }

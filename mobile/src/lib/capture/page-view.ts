@@ -1,4 +1,4 @@
-import type { Box } from "@lab-tracker/core";
+import type { Box, LineBox } from "@lab-tracker/core";
 import { clamp, fitted, inPixels, type Size } from "./framing";
 
 /** Where a page picture lies in the room that shows it: its top left corner, and screen points per pixel. */
@@ -56,3 +56,27 @@ export function markOf(line: Box, view: PageView, page: Size): Box {
     height: height + 2 * MARK_PADDING,
   };
 }
+
+/** The line as it would lie on a page turned level about the line's middle, and the angle that it is off by. */
+export function levelled(line: LineBox, page: Size): { line: LineBox; radians: number } {
+  const { slope = 0, value, range } = line;
+  const middle = line.x + line.width / 2;
+  const level = (part: Box) => ({ ...part, y: part.y - slope * (part.x + part.width / 2 - middle) });
+  const height = clamp(line.height - Math.abs(slope) * line.width, value?.height ?? line.height / 3, line.height);
+  return {
+    line: {
+      ...line,
+      y: line.y + (line.height - height) / 2,
+      height,
+      value: value && level(value),
+      range: range && level(range),
+    },
+    radians: Math.atan((slope * page.height) / page.width),
+  };
+}
+
+/** A style that turns a view about the middle of a box in it. */
+export const turnedAbout = ({ x, y, width, height }: Box, radians: number) => ({
+  transform: [{ rotate: `${radians}rad` }],
+  transformOrigin: [x + width / 2, y + height / 2, 0],
+});
