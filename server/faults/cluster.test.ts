@@ -47,7 +47,8 @@ test("the quota holds across servers, and plan lifts it", async () => {
   const startAll = () =>
     Promise.all(documents.map(({ id }, index) => apis[index % 2].send("POST", `/documents/${id}/extract`)));
   expect((await startAll()).map(({ status }) => status).sort()).toEqual([202, 202, 202, 202, 202, 402, 402]);
-  expect((await launch([BUILT, "plan", "quota@example.com", "premium"], environment).ended).exitCode).toBe(0);
+  const planned = await launch([BUILT, "plan", "quota@example.com", "premium"], environment).ended;
+  expect(planned).toEqual({ exitCode: 0, output: expect.stringContaining("now on the premium plan") });
   await startAll();
   for (const { id } of documents) expect((await apis[0].settled(id)).rows).toHaveLength(16);
   expect(await apis[1].readingsUsed()).toBe(7);

@@ -91,6 +91,7 @@ async function startSeaweed(folder: string, start: Start) {
 
 /** Runs `work` with PostgreSQL and SeaweedFS on loopback, named in the environment, and then removes them. */
 export async function withSharedParts<Outcome>(work: () => Promise<Outcome>) {
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = "true";
   const root = mkdtempSync(join(tmpdir(), "lab-tracker-parts-"));
   chmodSync(root, 0o711);
   const folder = (name: string) => mkdirSync(join(root, name), { recursive: true, mode: 0o700 })!;

@@ -7,9 +7,6 @@ import { takeOrders } from "./operator/control";
 import { openServices, type Parts } from "./services";
 import type { Settings } from "./settings";
 
-/** How long requests under way may take to finish once the server is asked to stop. */
-const GRACE_MS = 10_000;
-
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 
 export async function startServer(settings: Settings, parts?: Parts) {
@@ -21,9 +18,7 @@ export async function startServer(settings: Settings, parts?: Parts) {
 
   async function close() {
     stopOrders?.();
-    const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
     await Promise.all([app.close(), stopBackground()]);
-    clearTimeout(deadline);
     await services.close();
   }
 

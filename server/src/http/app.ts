@@ -6,6 +6,7 @@ import Fastify, { LogController, type FastifyBaseLogger } from "fastify";
 import { ApiError } from "../errors";
 import type { Services } from "../services";
 import { MEGABYTE } from "../settings";
+import { trackRequests } from "./draining";
 import { answerError } from "./error-answers";
 import { parseJson, parseQuery, validateWithYup } from "./input";
 import { apiRoutes } from "./routes";
@@ -24,6 +25,9 @@ export function buildApp(services: Services) {
     frameworkErrors: answerError,
     return503OnClosing: false,
   });
+
+  const drain = trackRequests(app.server);
+  app.addHook("preClose", async () => drain());
 
   app.removeAllContentTypeParsers();
   app.addContentTypeParser("application/json", { parseAs: "string" }, parseJson);
