@@ -5,7 +5,7 @@ import { sample, type Patch, type Sheet } from "./sample";
 
 /** The recogniser gives one guess for every 8 pixels of a strip. */
 const STEP = 8;
-const PADDING = 20;
+const PADDING = 14;
 /** Tones on the recogniser's scale of -1 to 1. A harder contrast erases decimal points. */
 const PAPER = 0.7;
 const INK = -0.4;
@@ -20,9 +20,9 @@ export interface Look {
 }
 
 /** Less than half the work of the careful look, and as good on sharp print. */
-export const QUICK: Look = { height: 32, tall: 26, wide: 30 };
+export const QUICK: Look = { height: 32, tall: 26, wide: 27 };
 /** The height that the recogniser was trained on, stretched so that a decimal point gets a guess of its own. */
-export const CAREFUL: Look = { height: 48, tall: 36, wide: 44 };
+export const CAREFUL: Look = { height: 48, tall: 36, wide: 42 };
 
 export interface Character {
   text: string;

@@ -7,11 +7,11 @@ import { QUICK, recognise } from "./recognise";
 import { sample } from "./sample";
 import { evenlyLit, looksSideways, turned } from "./view";
 
-const FIRST_LOOK_PIXELS = 0.8e6;
+const FIRST_LOOK_PIXELS = 0.7e6;
 const CLOSER_LOOK_PIXELS = 2.2e6;
 const MAX_ENLARGEMENT = 2.5;
 /** Font sizes in the detector's pixels: the least at which it finds everything, and what a closer look aims for. */
-const LEAST_SIZE = 8.5;
+const LEAST_SIZE = 8;
 const GOOD_SIZE = 13;
 /** Radians. The detector loses text that slopes more than this. */
 const MAX_SLOPE = 0.2;
