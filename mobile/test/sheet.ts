@@ -2,5 +2,6 @@
 // that mock's shared values take no listeners.
 jest.mock("react-native-reanimated/mock", () => ({
   ...jest.requireActual("react-native-reanimated/mock"),
-  useSharedValue: (value) => require("react").useRef({ value, addListener() {}, removeListener() {} }).current,
+  useSharedValue: (value) =>
+    jest.requireActual("react").useRef({ value, addListener() {}, removeListener() {} }).current,
 }));

@@ -30,7 +30,7 @@ export function ListRow(props: ListRowProps) {
     <>
       {icon && <RoundIcon name={icon} tone={tone === "primary" ? "accent" : tone} />}
       <View className="flex-1 gap-0.5">
-        <Text tone={tone} numberOfLines={2}>
+        <Text tone={tone} numberOfLines={3}>
           {label}
         </Text>
         {hint ? <Text variant="caption">{hint}</Text> : null}
