@@ -39,16 +39,16 @@ function sureness({ read }: Attempt) {
 /** Whether a glance may have got the word wrong: the recogniser is unsure, or there is ink that no character accounts for. */
 function needsCare(word: Span, piece: Piece, glance: Attempt) {
   const isShort = lengthOf(piece) < 4;
-  if (!isNumber(word) && !isShort) return sureness(glance) < 0.85;
+  if (!isNumber(word) && !isShort) return sureness(glance) < 0.8;
   const xs = glance.characters
     .filter(({ text, x }) => text !== " " && isWithin(word, x, 0.15 * word.size))
     .map(({ x }) => x);
   const unexplained = Math.max(Math.min(...xs) - word.left, word.right - Math.max(...xs));
   const strokes = piece.strokes.filter(({ left }) => isWithin(word, left, 0.01 * word.size));
   return (
-    word.confidence < (isNumber(word) ? 0.85 : 0.75) ||
+    word.confidence < (isNumber(word) ? 0.8 : 0.55) ||
     unexplained > 0.62 * word.size ||
-    strokes.length > word.text.replace("%", "0/0").length
+    (/[\dilrt]/.test(word.text) && strokes.length > word.text.replace("%", "0/0").length)
   );
 }
 
@@ -87,7 +87,7 @@ function wordsAround(superscripts: Span[], piece: Piece, characters: Character[]
 /** Long pieces, which are mostly words, are squeezed as far as leaves each letter room for a guess and a silence. */
 function glanceAt(piece: Piece): Look {
   const length = lengthOf(piece);
-  return { ...QUICK, wide: clamp((15 * piece.strokes.length) / length, length > 5 ? 24 : QUICK.wide, 34) };
+  return { ...QUICK, wide: clamp((15 * piece.strokes.length) / length, length > 5 ? 26 : QUICK.wide, 34) };
 }
 
 /** Reads a piece at a glance, and again with care if the glance leaves any doubt. */

@@ -20,7 +20,7 @@ export interface Look {
 }
 
 /** Less than half the work of the careful look, and as good on sharp print. */
-export const QUICK: Look = { height: 32, tall: 26, wide: 27 };
+export const QUICK: Look = { height: 32, tall: 26, wide: 31 };
 /** The height that the recogniser was trained on, stretched so that a decimal point gets a guess of its own. */
 export const CAREFUL: Look = { height: 48, tall: 36, wide: 42 };
 
