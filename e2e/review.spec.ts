@@ -29,7 +29,8 @@ test("acceptance 2: a two-page PDF lists its rows, and no result exists until Sa
   await expectAccessible(page);
   await scrollToRow(page, "Free T4");
   await expect(button(page, /^Save/)).toHaveCount(0);
-  await button(page, "Use March 12, 2026").click();
+  await button(page, "Use March 12, 2026").dblclick();
+  await expect(button(page, "Save 40 results")).toBeEnabled();
   expect(await api.list("results", profile.id)).toEqual([]);
 
   await button(page, "Save 40 results").dblclick();

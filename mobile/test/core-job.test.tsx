@@ -8,19 +8,19 @@ import { documentPicker, imagePicker, photoResult } from "./camera";
 
 jest.mock("expo-image-picker/src/ExponentImagePicker", () => ({
   __esModule: true,
-  default: require("./camera").imagePicker,
+  default: jest.requireActual("./camera").imagePicker,
 }));
 jest.mock("expo-document-picker/build/ExpoDocumentPicker", () => ({
   __esModule: true,
-  default: require("./camera").documentPicker,
+  default: jest.requireActual("./camera").documentPicker,
 }));
 jest.mock("expo-image-manipulator/src/NativeImageManipulatorModule", () => ({
   __esModule: true,
-  default: require("./camera").imageManipulator,
+  default: jest.requireActual("./camera").imageManipulator,
 }));
 
 // Jest cannot run a dynamic import.
-jest.mock("@/lib/device/pdf-lib", () => ({ loadPdfLib: async () => require("pdf-lib") }));
+jest.mock("@/lib/device/pdf-lib", () => ({ loadPdfLib: async () => jest.requireActual("pdf-lib") }));
 
 async function press(name) {
   const button = await screen.findByRole("button", { name, disabled: false });

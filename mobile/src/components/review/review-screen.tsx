@@ -12,6 +12,7 @@ import { router, useIsFocused } from "expo-router";
 import { memo, useCallback, useMemo, useState } from "react";
 import { Button, ConfirmDialog, LoadingState, Notice, Screen } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
+import { useJustChanged } from "@/hooks/use-just-changed";
 import { useProfiles } from "@/hooks/use-profiles";
 import { useReading } from "@/hooks/use-reading";
 import { useReview, type Review } from "@/hooks/use-review";
@@ -41,6 +42,8 @@ function Rows({ document, next, review }: ReviewProps & { review: Review; isCove
     () => rowsBeingSaved ?? rowsOf(draft).filter((row) => !isBlank(row)),
     [rowsBeingSaved, rowsOf, draft],
   );
+  const [question] = rowsBeingSaved ? [] : dateQuestions(source, draft);
+  const wasJustAnswered = useJustChanged(question?.key);
   const [redating, setRedating] = useState<ReviewRow[]>();
   const [isDiscarding, setDiscarding] = useState(false);
   const discard = useAction(async () => {
@@ -59,7 +62,6 @@ function Rows({ document, next, review }: ReviewProps & { review: Review; isCove
     );
   }
 
-  const [question] = rowsBeingSaved ? [] : dateQuestions(source, draft);
   const toCheck = rows.filter(needsCheck);
   const included = rows.filter((row) => row.include).length;
   const [firstToCheck] = toCheck;
@@ -79,7 +81,7 @@ function Rows({ document, next, review }: ReviewProps & { review: Review; isCove
   ) : (
     <Button
       label={`Save ${countOf(included, "result")}`}
-      disabled={included === 0}
+      disabled={included === 0 || wasJustAnswered}
       busy={saving.busy}
       onPress={() => saving.save(rows)}
     />

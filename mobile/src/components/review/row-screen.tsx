@@ -4,6 +4,7 @@ import { FormikProvider } from "formik";
 import { useState } from "react";
 import { View } from "react-native";
 import { Button, IconButton, LoadingState, Screen } from "@/components/ui";
+import { useJustChanged } from "@/hooks/use-just-changed";
 import { useReview, type Review } from "@/hooks/use-review";
 import { useRowEditor } from "@/hooks/use-row-editor";
 import { joinFacts } from "@/lib/format";
@@ -25,6 +26,7 @@ function RowForm({ document, rowId, review }: RowScreenProps & { review: Review 
   // Opened on a doubtful row, the editor steps through them all.
   const [isStepping] = useState(() => needsCheck(row));
   const [focus, setFocus] = useState<{ rowId: string; field: Doubt["field"] }>();
+  const isUnseen = useJustChanged(row.id);
   const index = rows.indexOf(row);
   const [before, after] = [rows[index - 1], rows[index + 1]];
   const marked = markedFields(row);
@@ -95,6 +97,7 @@ function RowForm({ document, rowId, review }: RowScreenProps & { review: Review 
                 <Button
                   variant="secondary"
                   label="Leave out"
+                  disabled={isUnseen}
                   className="flex-1"
                   onPress={() => goOn(editor.include(false))}
                 />
@@ -104,6 +107,7 @@ function RowForm({ document, rowId, review }: RowScreenProps & { review: Review 
               <Button
                 label={openConcerns(row).length > 0 ? "Looks right" : "Done"}
                 className="flex-1"
+                disabled={isUnseen}
                 onPress={accept}
               />
             </View>
