@@ -5,7 +5,7 @@ const MAX_LENGTH = 20;
 
 /** What OCR gives, and what was printed, likeliest first. */
 const LOOK_ALIKES: [RegExp, string][] = [
-  [/(?<=10)[~°'’"”`ˆ˄ΛA-](?=\d)/g, "^"],
+  [/(?<=10|m(?=.3$))[~°'’"”`ˆ˄ΛA-](?=\d)/g, "^"],
   [/(?<=^[x×*]?)(?:[lI]0|[1lI][oO])/g, "10"],
   [/(?<=[a-zµμ/])[1I|!\]i](?![\d.,]|st)/gi, "l"],
   [/(?<=^[mµμuk]?)[l1|](?=[UE])|(?<=^[mµμuk]?U)[l1|](?=\/)/g, "I"],
@@ -51,7 +51,7 @@ function nearestUnits(text: string): string[] {
 /** The unit that OCR text most likely was: the text itself when it is fine, and null when it is no unit. */
 export function repairUnit(text: string, usualUnits: string[] = []): string | null {
   // Most words have none of these, and are turned away without a search.
-  if (!/[/\\|%]|^(?:f.|p.|[mµμunp]?g.?[dm].|.?mo.{2,3}|mEq.{1,2}|I?U.[lL])$/.test(text))
+  if (!/[/\\|%~]|^(?:f.|p.|[mµμunp]?g.?[dm].|.?mo.{2,3}|mEq.{1,2}|I?U.[lL])$/.test(text))
     return isUnit(text) ? text : null;
   // A date or a fraction.
   if (/^[\d/.,]+$/.test(text)) return null;
