@@ -29,7 +29,9 @@ test.each([
   ["Calcium     1O.1    mg/dL    8.6-10.2", "Calcium = 10.1 mg/dL [8.6, 10.2] ?value"],
   ["Calcium     9x4     mg/dL    8.6-10.2", 'Calcium = "9x4" mg/dL [8.6, 10.2] ?value'],
   ["            9.4     mg/dL    8.6-10.2", "Unnamed result = 9.4 mg/dL [8.6, 10.2] ?name"],
-  ["lron        80      µg/dL    60-170", "Iron = 80 µg/dL [60, 170]"],
+  ["TSH         2.050   mIU/L    0,27-4,20", "TSH = 2.05 mIU/L [0.27, 4.2]"],
+  ["MCV         88      um~3     80-99", "MCV = 88 um^3 [80, 99]"],
+  ["lron         80      µg/dL    60-170", "Iron = 80 µg/dL [60, 170]"],
 ])("scan: %s", (line, row) => expect(scanned(line)).toBe(row));
 
 test.each([

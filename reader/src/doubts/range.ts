@@ -7,9 +7,9 @@ const UNREAD = "The printed range could not be read.";
 /** Limits this far apart, of which only the lower has decimals, have probably lost a point. */
 const WIDE_SPREAD = 8;
 
-const several: Check = ({ ranges, range }) => {
+const several: Check = ({ ranges, range, candidate }) => {
   if (range) return ranges.length > 1 && "Several ranges are printed. Check that this one applies.";
-  return ranges.length > 0 && "No printed range clearly applies. Enter the one that does.";
+  return (ranges.length > 0 || candidate.bandsFollow) && "No printed range clearly applies. Enter the one that does.";
 };
 
 const unread: Check = ({ candidate, range, row, value, unit }) => {

@@ -32,3 +32,14 @@ test("phases of a cycle are left to the user", () => {
     "Estradiol = 80 pg/mL ?range",
   ]);
 });
+
+test("bands in a table further down are left to the user", () => {
+  const page = `
+  Estimated GFR    57   mL/min
+
+  Stages of kidney function, by the usual classification
+  Stage     Clearance     Meaning
+  G1        >90           Normal function
+  G2        60-89         Slightly reduced function`;
+  expect(rowsIn(page)).toEqual(["Estimated GFR = 57 mL/min ?range"]);
+});

@@ -49,7 +49,9 @@ function fitOf(range: PrintedRange, isFirst: boolean, { sex, age }: Patient): nu
 
 /** Of several ranges, the one that applies to the patient. None, if the report does not single one out. */
 export function applicableRange(ranges: PrintedRange[], value: Token, patient: Patient): PrintedRange | undefined {
-  if (ranges.length === 1 && ranges[0]!.tokens[0]!.cell.line === value.cell.line) return ranges[0];
+  const [own] = ranges;
+  const agree = ranges.every(({ low, high }) => low === own!.low && high === own!.high);
+  if (agree && (ranges.length > 1 || own?.tokens[0]!.cell.line === value.cell.line)) return own;
   // Beside H for "hombre", M is for "mujer".
   const hasUnclearSexes = ranges.some(({ label }) => label.some((token) => token.text === "H" && endsInColon(token)));
   const known = hasUnclearSexes ? { age: patient.age } : patient;

@@ -6,8 +6,12 @@ import { beside, is, lineOf, type Token } from "../layout/model";
 import type { Candidate } from "../layout/page";
 import { valueAmong } from "../layout/values";
 import { flagFor } from "./flags";
+import { roughly } from "./numbers";
 import { rangesIn, type PrintedRange } from "./printed-ranges";
 import { unitFor } from "./printed-units";
+
+/** A value within this factor of a range could be its value. */
+const NEAR_FACTOR = 2;
 
 /** One value of a candidate, with the tokens that describe it. */
 export interface Measurement {
@@ -42,18 +46,31 @@ function secondQuantity({ fields, value }: Candidate): Token | undefined {
     if (!is(token, "number") || isPrevious(token) || role === "low" || role === "high") return false;
     const unit = unitAfter(token);
     if (unit && firstUnit) return !sameUnit(unit.text, firstUnit.text) && !isPlainWord(beside(token, -1));
+    const headsPercent =
+      [value, token].filter((one) => quantityKind(columnOf(one)?.unit?.text) === "percent").length === 1;
+    if (headsPercent && role === "value" && roleAt(value) === "value") return true;
     return hasTwoRanges && opensCell(token) && token.left < fields.findLast(isRange)!.left;
   });
 }
 
-const isInPercent = (token: Token) => isUnit(beside(token, 1)) && quantityKind(beside(token, 1)?.text) === "percent";
+const isInPercent = (token: Token) =>
+  quantityKind([nextField(token, token.cell.line.tokens), columnOf(token)?.unit].find(isUnit)?.text) === "percent";
 
-/** Two quantities take their ranges in order, or by unit or place when there is only one. */
-function shareRanges(ranges: PrintedRange[], second: Token): [PrintedRange[], PrintedRange[]] {
+function isNear({ text }: Token, { low, high }: PrintedRange): boolean {
+  const value = roughly(text);
+  return !(value < roughly(low) / NEAR_FACTOR) && !(value > roughly(high) * NEAR_FACTOR);
+}
+
+/** Two quantities take their ranges in order. A single range goes by its place, its unit or its size. */
+function shareRanges(ranges: PrintedRange[], first: Token, second: Token): [PrintedRange[], PrintedRange[]] {
   const onLine = ranges.filter(({ tokens }) => tokens[0]!.cell.line === second.cell.line);
   if (onLine.length === 2) return [onLine.slice(0, 1), onLine.slice(1)];
-  const isFirst = ({ tokens }: PrintedRange) =>
-    tokens[0]!.left < second.left || (isInPercent(tokens[0]!) && !isInPercent(second));
+  const isFirst = (range: PrintedRange) => {
+    const [token] = range.tokens;
+    if (token!.left < second.left) return true;
+    if (isUnit(beside(token!, 1))) return isInPercent(token!) !== isInPercent(second);
+    return isNear(first, range) && !isNear(second, range);
+  };
   return [onLine.filter(isFirst), onLine.filter((range) => !isFirst(range))];
 }
 
@@ -79,20 +96,17 @@ export function measurementsOf(candidate: Candidate): Measurement[] {
     (a, b) => fields.indexOf(a) - fields.indexOf(b),
   );
   const ranges = rangesIn([fields, ...attached], values);
-  const shares = second && shareRanges(ranges, second);
+  const shares = second && shareRanges(ranges, candidate.value, second);
 
   return values
     .map((value, index) => {
       const own = shareOf(value, values, fields);
-      const unit = unitFor(value, second || own.some(isUnit) ? own : fields, candidate);
-      return {
-        candidate,
-        value,
-        unit,
-        ranges: shares?.[index] ?? ranges,
-        flag: flagFor(value, own),
-        date: dateOf(value, candidate),
-      };
+      const ownRanges = shares?.[index] ?? ranges;
+      // A unit printed after a range goes with that range.
+      const beforeRanges = own.filter((token) => !isRange(beside(token, -1)));
+      const described = second ? [...beforeRanges, ...ownRanges.flatMap(({ tokens }) => tokens[0]!.cell.tokens)] : own;
+      const unit = unitFor(value, second || own.some(isUnit) ? described : fields, candidate);
+      return { candidate, value, unit, ranges: ownRanges, flag: flagFor(value, own), date: dateOf(value, candidate) };
     })
     .filter(({ value }) => !isBlank(value) && !isPrevious(value));
 }

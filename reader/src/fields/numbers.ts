@@ -38,7 +38,9 @@ export function parseNumeral(numeral: string, mark: DecimalMark): number | null 
   const decimal = markProvenBy(numeral) ?? mark;
   const [whole = "", fraction = "0"] = numeral.split(decimal);
   if (!WELL_FORMED.test(numeral) || !/^[-+]?\d*$|\D\d{3}$/.test(whole)) return null;
-  return Number(`${whole.replace(/[^-\d]/g, "")}.${fraction}`) + 0;
+  const number = Number(`${whole.replace(/[^-\d]/g, "")}.${fraction}`);
+  // Adding zero turns a printed -0 into 0.
+  return Number.isFinite(number) ? number + 0 : null;
 }
 
 /** Good enough to compare numerals before the report's decimal mark is known. */

@@ -35,9 +35,17 @@ export function notationOf(drafts: Draft[], locale: string): Notation {
 }
 
 /** The decimal mark that a row's own numbers and unit show. */
-function markOfRow(numerals: string[], ambiguous: string, unit: string | null): DecimalMark | undefined {
+function markOfRow(
+  numerals: string[],
+  ambiguous: string,
+  unit: string | null,
+  isOcr: boolean,
+): DecimalMark | undefined {
   if (countsWholeCells(unit)) return markToRead(ambiguous, "whole");
   if (SPECIFIC_GRAVITY.test(ambiguous) && (!unit || /^k?g\/m?l$/i.test(unit))) return markToRead(ambiguous, "fraction");
+  // OCR confuses points and commas, so there any decimals in the row make these decimals too.
+  const hasDecimals = numerals.some((numeral) => /[.,]\d\d?$|^0[.,]/.test(numeral));
+  if (isOcr && hasDecimals) return markToRead(ambiguous, "fraction");
   const proven = commonMark(numerals);
   // `150-1,200` does not prove a mark, but only one reading makes it a range.
   const [, low = "", high = ""] = numerals;
@@ -50,6 +58,10 @@ function markOfRow(numerals: string[], ambiguous: string, unit: string | null): 
   );
 }
 
+/** Gives a row's open numerals one separator, whichever OCR made of each. */
+const spelledLike = (numeral: string, model: string) =>
+  isAmbiguousNumeral(numeral) ? numeral.replace(/[.,]/, markToRead(model, "fraction")) : numeral;
+
 export function quantitiesOf(
   value: Token,
   range: PrintedRange | undefined,
@@ -58,10 +70,11 @@ export function quantitiesOf(
 ): Quantities {
   const numerals = [is(value, "number") ? value.text : "", range?.low ?? "", range?.high ?? ""];
   const ambiguous = numerals.find(isAmbiguousNumeral);
-  const ownMark = ambiguous ? markOfRow(numerals, ambiguous, unit) : undefined;
+  const isOcr = value.cell.line.page.source === "ocr";
+  const ownMark = ambiguous ? markOfRow(numerals, ambiguous, unit, isOcr) : undefined;
   const mark = ownMark ?? notation.mark;
   const [number = null, refLow = null, refHigh = null] = numerals.map((numeral) =>
-    numeral ? parseNumeral(numeral, mark) : null,
+    numeral ? parseNumeral(isOcr && ambiguous ? spelledLike(numeral, ambiguous) : numeral, mark) : null,
   );
   const isWhole = (!range?.low || refLow !== null) && (!range?.high || refHigh !== null) && !range?.damaged;
   const limits =

@@ -1,11 +1,12 @@
-import type { Box, ReadRow, Specimen } from "@lab-tracker/core";
+import type { ReadRow, Specimen } from "@lab-tracker/core";
 import { doubtsAbout } from "../doubts";
-import { around } from "../layout/geometry";
+
 import { isFlag, isNumeric, isValueLabel } from "../layout/kinds";
 import { has, is, lineOf, textOf, type Token } from "../layout/model";
 import { isNameless } from "../layout/nameless";
 import { nameOf } from "../layout/naming";
 import { applicableRange } from "./bands";
+import { lineBoxOf } from "./boxes";
 import type { Measurement } from "./measurements";
 import { nameFromOcr, testsFor } from "./names";
 import type { Patient } from "./patient";
@@ -21,14 +22,6 @@ export interface Surroundings {
   units: string[];
   specimen: Specimen;
   testDate: string | null;
-}
-
-function boxAround(tokens: Token[]): Box {
-  const boxes = tokens.flatMap(({ words }) => words.map(({ box }) => box));
-  const { left, top, right, bottom } = around(
-    boxes.map(({ x, y, width, height }) => ({ left: x, top: y, right: x + width, bottom: y + height })),
-  );
-  return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
 /** A result in words runs from its label to the next number or flag in its cell: `Dark yellow`, `Positive (++)`. */
@@ -66,14 +59,9 @@ export function rowOf(measurement: Measurement, surroundings: Surroundings): Rea
   const unit = (isOcr && printedUnit ? unitFromOcr(printedUnit, tests, units) : printedUnit) || null;
   const range = applicableRange(ranges, value, patient);
   const { ambiguousNumeral, ...numbers } = quantitiesOf(value, range, unit, notation);
-  const shown = [...candidate.name.flat(), value, ...measurement.unit, ...(range?.tokens ?? [])];
-
   const row = {
     page: page.number,
-    box: {
-      ...boxAround(shown.filter(({ cell }) => !cell.line.isHeader || cell === value.cell)),
-      value: boxAround([value]),
-    },
+    box: lineBoxOf(value, range?.tokens, [...candidate.name.flat(), ...measurement.unit]),
     rawName,
     ...numbers,
     valueText: numbers.value === null ? valueTextOf(value, candidate.fields) : null,

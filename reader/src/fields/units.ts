@@ -3,9 +3,11 @@ import { distance } from "fastest-levenshtein";
 import { best } from "../weighing";
 import { remembered } from "./remembered";
 
-/** Doses, lengths and speeds. */
+/** Doses, lengths and rates. */
 const EVERYDAY_UNIT =
-  /^(?:[mµμuk]?g|mcg|cm|m[lL]|IU|UI|IE|kg\/m.|°C|min|c?m\/s(?:ec)?|m[lL]\/m2|mg\/kg|minutes|\/min|bpm|ms|cm2|cm²)$/;
+  /^(?:[mµμuk]?g|mcg|cm[2²]?|m[lL]|IU|UI|IE|°C|min|minutes|bpm|ms|\/min|mg\/kg|[cm]?m\/s(?:ec)?|\w+\/m[2²])$/;
+/** Among unit keys: concentrations, clearances, sedimentation, femtolitres and picograms. */
+const LABORATORY_UNIT = /\/(?:l|g|mol|hpf|lpf|field|day)$|l\/min|m\/h$|^1e-15 l$|^1e-12 g$/;
 const MOST_MISREAD_LETTERS = 2;
 
 export const isKnownUnit = remembered(isUnit);
@@ -13,10 +15,10 @@ export const isRepairableUnit = remembered((text) => repairUnit(text) !== null);
 
 /** From -1 to 1: how strongly a unit says that its number is a laboratory result. */
 export const unitStrength = remembered((text): number => {
-  const unit = repairUnit(text);
+  const unit = repairUnit(text.replace(/\s|[.,]$/g, "")) ?? repairUnit(text);
   if (unit === null) return 0.6;
   if (EVERYDAY_UNIT.test(unit)) return -0.4;
-  return /\/|^1e-15 l$|^1e-12 g$/.test(unitKey(unit)) ? 1 : 0.3;
+  return LABORATORY_UNIT.test(unitKey(unit)) ? 1 : 0.3;
 });
 
 /** `cumm` is printed for `/cumm`. */

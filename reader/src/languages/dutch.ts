@@ -47,6 +47,7 @@ export const dutch: Language = {
     printedDate: "afgedrukt, afdrukdatum, printdatum",
     timePoint: "minuten, uur, nuchter",
     serum: "serum, plasma",
+    countHeading: "absoluut, relatief",
     collectedDate: "afname, afnamedatum, afgenomen, prikdatum, bloedafname, monstername, staalname",
     plainDate: "onderzoeksdatum",
     receivedDate: "ontvangst, ontvangen, ontvangstdatum, aanvraag, aanvraagdatum",

@@ -91,6 +91,7 @@ export const english: Language = {
     printedDate: "printed, generated, created",
     timePoint: "min, mins, minutes, h, hr, hrs, hour, hours, baseline, fasting",
     serum: "serum, plasma",
+    countHeading: "absolute, relative",
     collectedDate: `collected, collection, coll, drawn, draw, sampled, sampling, sample date, specimen date,
       date of sample, taken, date of service, observation date, obtained, labs from, results from`,
     plainDate: "date, dated, test date, date of test, lab test, tested, performed, exam date, visit",

@@ -50,6 +50,7 @@ export const french: Language = {
     printedDate: "imprimé",
     timePoint: "heure, heures, à jeun",
     serum: "sérum, sérique",
+    countHeading: "valeur absolue, valeurs absolues",
     collectedDate: "prélevé, prélevés, prélevée, prélèvement, recueil, recueilli",
     plainDate: "du",
     receivedDate: "reçu, réception, enregistré, prescrit, prescrite, prescription, demande",

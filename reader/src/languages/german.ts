@@ -55,6 +55,7 @@ export const german: Language = {
     printedDate: "druck, druckdatum, gedruckt",
     timePoint: "minuten, std, stunde, stunden, nüchtern, basal",
     serum: "serum, plasma",
+    countHeading: "absolut, relativ",
     collectedDate: `entnahme, entnahmedatum, entnahmezeit, entnommen, abnahme, abnahmedatum, abnahmezeit, abgenommen,
       probenahme, probennahme, probenentnahme, blutentnahme, blutabnahme, labor vom, laborwerte vom`,
     plainDate: "datum, vom, untersuchungsdatum",

@@ -47,6 +47,7 @@ export const italian: Language = {
     printedDate: "stampa, stampato",
     timePoint: "minuti, ora, ore, basale, tempo",
     serum: "siero, sierico",
+    countHeading: "assoluto, valori assoluti",
     collectedDate: "prelievo, prelevato, raccolta",
     plainDate: "del",
     receivedDate: "accettazione, accettato, richiesta, ricevuto",

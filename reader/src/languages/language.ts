@@ -6,6 +6,8 @@ export interface Vocabulary {
   /** Column headings. The value, previous and range headings also serve as labels within a line. */
   nameHeading: string;
   valueHeading: string;
+  /** Heads one half of a differential count, but also starts names. */
+  countHeading: string;
   previousHeading: string;
   unitHeading: string;
   rangeHeading: string;

@@ -50,6 +50,7 @@ export const polish: Language = {
     printedDate: "wydruku",
     timePoint: "minut, godz, godzinie, na czczo",
     serum: "surowicy, osoczu",
+    countHeading: "bezwzględna, odsetek",
     collectedDate: "pobrania, pobranie, pobrano",
     plainDate: "data badania, dnia",
     receivedDate: "przyjęcia, przyjęto, rejestracji, zlecenia",

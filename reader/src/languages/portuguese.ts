@@ -47,6 +47,7 @@ export const portuguese: Language = {
     printedDate: "impresso, impressão",
     timePoint: "minutos, jejum",
     serum: "soro, sérico, sérica",
+    countHeading: "absoluto, relativo",
     collectedDate: "coleta, coletado, colheita, colhido",
     plainDate: "data",
     receivedDate: "recebido, recebimento, entrada, atendimento, cadastro, pedido, inscrição",

@@ -58,6 +58,7 @@ export const spanish: Language = {
     printedDate: "impresión, impreso",
     timePoint: "minutos, hora, horas, ayunas",
     serum: "suero, sérico, sérica",
+    countHeading: "absoluto, relativo, valor absoluto, valor relativo",
     collectedDate: `toma, toma de muestra, extracción, recolección, obtención, recogida, muestreo, fecha de muestra,
       fecha muestra`,
     plainDate: "fecha",

@@ -46,6 +46,7 @@ export const turkish: Language = {
     printedDate: "basım, yazdırma",
     timePoint: "dk, dakika, saat, açlık",
     serum: "serum, plazma",
+    countHeading: "mutlak",
     collectedDate: `numune alma, numune alım, numune alınma, örnek alma, örnek alım, alınma, alım, numune tarihi,
       örnek tarihi`,
     plainDate: "tarih, tarihi",

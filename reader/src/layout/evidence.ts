@@ -44,6 +44,9 @@ const PLACE_WEIGHTS = {
   alignedWithSureRows: 2.5,
   valueInName: -1,
   inRemark: -3,
+  strayLimit: -2.5,
+  /** A bare number on another line than its name. */
+  strayNumber: -1,
   /** Outside a column of results, `1000 IU` is a dose. */
   everydayUnit: -3,
   outsideValueColumn: -2.5,
@@ -176,11 +179,19 @@ export function evidenceFor(draft: Draft, findColumn: ColumnFinder): number {
   const isFull =
     is(draft.value, "number") && (isValueLabel(draft.fields[0]) || (laboratory.range && laboratory.laboratoryUnit > 0));
   const inRemark = lineOf(draft).isRemark && !isFull && place.alignedWithSureRows < 0.5 && !laboratory.verdict;
+  const isStray = place.alignedWithSureRows < 0.5 && place.underValueHeading < 1 && !isValueLabel(draft.fields[0]);
+  const strayLimit = isStray && isRange(draft.value) && name.familiarName === 0;
+  const strayNumber =
+    isStray &&
+    draft.fields.length === 1 &&
+    draft.attached.length === 0 &&
+    is(draft.value, "number") &&
+    draft.name[0]![0]!.cell.line !== lineOf(draft);
   const valueInName = place.valueInName && !laboratory.range && name.familiarName < 1;
   return (
     weigh(NAME_WEIGHTS, oddName) +
     weigh(LABORATORY_WEIGHTS, laboratory) +
     weigh(VALUE_WEIGHTS, valueSigns(draft, laboratory.range)) +
-    weigh(PLACE_WEIGHTS, { ...place, valueInName, everydayUnit, inRemark })
+    weigh(PLACE_WEIGHTS, { ...place, valueInName, everydayUnit, inRemark, strayLimit, strayNumber })
   );
 }

@@ -8,6 +8,7 @@ const HEADINGS: [Role, Term][] = [
   ["range", "rangeHeading"],
   ["unit", "unitHeading"],
   ["value", "valueHeading"],
+  ["value", "countHeading"],
   ["low", "lowHeading"],
   ["high", "highHeading"],
   ["flag", "flagHeading"],

@@ -1,7 +1,7 @@
 import { isKnownTest, testsFor, tidyName } from "../fields/names";
 import { isRepairableUnit } from "../fields/units";
 import { endsInColon, isFlag, isNumeric, isPlainWord, isRange, isTextResult, isUnit } from "./kinds";
-import { has, is, textOf, type Cell, type Draft, type Token } from "./model";
+import { has, is, mentions, textOf, type Cell, type Draft, type Token } from "./model";
 
 const TIME_POINT = /^(?:\+?\d{1,3} ?(?:['’′]|[Mm]in\p{L}*\.?|MIN|h|[Hh]rs?|[Hh]ours?)|\d\d?:\d\d)$/u;
 
@@ -20,7 +20,8 @@ export function isNaming(tokens: Token[]): boolean {
   const firstNumber = tokens.findIndex((token, index) => index > 0 && isNumeric(token));
   const lead = firstNumber < 0 ? tokens : tokens.slice(0, firstNumber);
   const isUnitWithNote = isUnit(first) && first.text.includes("/");
-  // What is wholly in brackets is a method or a note.
+  // What is wholly in brackets is a method or a note, though OCR may lose the opening one.
+  if (/^[^(]*\)$/.test(first.cell.text) && mentions(tokens, "method")) return false;
   if (lead.some((token) => isPlainWord(token) && !token.bracketed) && !isUnitWithNote) return true;
   // `K` and `Mg` are also a band and a unit.
   return /^[A-Z%]/.test(first.text) && !isTextResult(first) && isKnownTest(textOf(lead));

@@ -479,3 +479,14 @@ test("wrapped names and ranges, between a heading and a method", () => {
   (Immunoassay)`;
   expect(rowsIn(page)).toEqual(["Mean corpuscular haemoglobin = 29.1 pg [27, 33]", "Ferritin = 41 ug/L [15, 150]"]);
 });
+
+test("a percentage and a count under headings, with one range", () => {
+  const page = `
+  Test          Absolute    %       Range
+  Neutrophils   6715        79      2060-10600 /uL`;
+  expect(rowsIn(page)).toEqual(["Neutrophils = 6715 /uL [2060, 10600]", "Neutrophils = 79 %"]);
+});
+
+test("a verdict beside its number", () => {
+  expect(rowsIn("Rheumatoid factor   positive   36 IU/mL   <14")).toEqual(["Rheumatoid factor = 36 IU/mL [, 14]"]);
+});

@@ -1,3 +1,4 @@
+import { unitStrength } from "../fields/units";
 import { attachLooseFields } from "./attachments";
 import { columnFinder, isPrevious, type ColumnFinder } from "./columns";
 import { draftOf } from "./drafts";
@@ -5,7 +6,7 @@ import { evidenceFor, LEAST_EVIDENCE } from "./evidence";
 import { flowsheetDrafts } from "./flowsheets";
 import { fragmentsOf } from "./fragments";
 import { isRange, isUnit, opensCell } from "./kinds";
-import { has, is, lineOf, type Draft, type Line, type Token } from "./model";
+import { has, is, lineOf, mentions, type Draft, type Line, type Token } from "./model";
 import { namelessDrafts } from "./nameless";
 import { stackedDrafts } from "./stacks";
 import { nameTimePoints } from "./time-points";
@@ -17,9 +18,14 @@ const HOPELESS = { number: 0, text: 2 };
 const SURE = 5;
 const SURE_IF_DESCRIBED = 2.5;
 
+/** In lines. */
+const BANDS_REACH = 8;
+
 export interface Candidate extends Draft {
   evidence: number;
   findColumn: ColumnFinder;
+  /** Whether a table of bands follows that was not taken for its range. */
+  bandsFollow: boolean;
 }
 
 function readLines(lines: Line[], findColumn: ColumnFinder) {
@@ -45,7 +51,8 @@ function isSure(draft: Draft): boolean {
   const { value, fields } = draft;
   if (!opensCell(value) || is(value, "interval") || isPrevious(value)) return false;
   const isDescribed =
-    is(value, "number") && fields.some((token) => (isRange(token) && opensCell(token)) || isUnit(token));
+    is(value, "number") &&
+    fields.some((token) => (isRange(token) && opensCell(token)) || (isUnit(token) && unitStrength(token.text) > 0.5));
   return evidenceFor(draft, byHeaderAlone) >= (isDescribed ? SURE_IF_DESCRIBED : SURE);
 }
 
@@ -66,6 +73,16 @@ function isPromising(draft: Draft, findColumn: ColumnFinder): boolean {
   return evidenceFor(draft, findColumn) >= (is(value, "number") ? HOPELESS.number : HOPELESS.text);
 }
 
+function hasBands(fragments: Token[][], after: Draft, before: Draft | undefined): boolean {
+  const from = lineOf(after).index;
+  const to = Math.min(from + BANDS_REACH, before ? lineOf(before).index : Infinity);
+  const between = fragments.filter(([first]) => first!.cell.line.index > from && first!.cell.line.index < to);
+  return (
+    between.filter((tokens) => tokens.some((token) => isRange(token) && opensCell(token))).length > 1 &&
+    mentions(between.flat(), "usualBand")
+  );
+}
+
 /** The results on a page, in reading order. Lines are read twice: the sure rows of the first pass show the columns. */
 export function candidatesOn(pageLines: Line[]): Candidate[] {
   const lines = pageLines.filter(({ isHeader }) => !isHeader);
@@ -81,13 +98,16 @@ export function candidatesOn(pageLines: Line[]): Candidate[] {
   joinWrappedNames(drafts, leftOver(fragments, drafts));
   drafts.push(...namelessDrafts(leftOver(fragments, drafts), drafts, bySureLines));
   attachLooseFields(drafts, leftOver(fragments, drafts));
-  const headings = leftOver(fragments, drafts);
+  const unused = leftOver(fragments, drafts);
 
   const findColumn = stacked.length > 0 ? columnFinder([...sure, ...stacked.filter(isSure)]) : bySureLines;
   const candidates = drafts
     .map((draft) => ({ ...draft, findColumn, evidence: evidenceFor(draft, findColumn) }))
     .filter(({ evidence }) => evidence >= LEAST_EVIDENCE)
     .sort((a, b) => lineOf(a).index - lineOf(b).index || a.value.left - b.value.left);
-  nameTimePoints(candidates, headings);
-  return candidates;
+  nameTimePoints(candidates, unused);
+  return candidates.map((candidate, index) => ({
+    ...candidate,
+    bandsFollow: hasBands(unused, candidate, candidates[index + 1]),
+  }));
 }

@@ -1,7 +1,7 @@
 import { isKnownTest } from "../fields/names";
 import { unitStrength } from "../fields/units";
 import { best, weigh } from "../weighing";
-import { support, type ColumnFinder } from "./columns";
+import { isPrevious, roleAt, support, type ColumnFinder } from "./columns";
 import {
   isBlank,
   isCode,
@@ -37,6 +37,8 @@ const WEIGHTS = {
   inBrackets: -3,
   inSentence: -2.5,
   completesName: -3,
+  /** In `positive  86 IU/mL` the word is a verdict on the number. */
+  judgesNumber: -4.5,
   afterRangeLabel: -4,
   code: -4,
   leadingZero: -3,
@@ -108,6 +110,12 @@ function scoreOf(token: Token, fragment: Token[], findColumn: ColumnFinder): num
     inBrackets: token.bracketed && !opensCell(token),
     inSentence: isPlainWord(beside(token, 1)) && !is(token, "word") && !(isApart && endsClause),
     completesName: !isApart && !beforeUnit && is(token, "number") && isKnownTest(textOf([...lead, token])),
+    judgesNumber:
+      has(token, "verdict") &&
+      is(later[0], "number") &&
+      isUnit(later[1]) &&
+      roleAt(later[0]!) !== "range" &&
+      !isPrevious(later[0]!),
     afterRangeLabel: has(previous, "rangeHeading", "previousHeading") || (isRange(token) && previous?.text === "N"),
     code: isCode(token),
     // `02` is a laboratory's code, unless a unit makes it a count.

@@ -23,7 +23,7 @@ const WEIGHTS = {
   alreadyKnown: -2,
   partIsKnown: -1,
   heading: -2,
-  sentence: -4,
+  sentence: -6,
   label: -8,
   ownRow: -6,
   unit: -8,
@@ -33,6 +33,8 @@ const LEAST_SCORE = 1.75;
 const WIDEST_SPACING = 1.75;
 const DEEPEST_INDENT = 3;
 const MOST_LINES = 3;
+/** In words. */
+const LONGEST_PART = 5;
 
 interface Table {
   /** The usual distance between rows. */
@@ -100,7 +102,8 @@ function wrapScore(draft: Draft, part: Token[], table: Table): number {
       (isAbove && (partText === partText.toUpperCase()) !== (name === name.toUpperCase())),
     label:
       has(part[0], "rangeHeading", "valueHeading") || (!part.some(isPlainWord) && part[0]!.cell.tokens.some(isRange)),
-    sentence: part.length > 7 || (part.length > 3 && partText.endsWith(".")),
+    sentence:
+      part.filter((token) => is(token, "word")).length > LONGEST_PART || (part.length > 3 && partText.endsWith(".")),
   });
 }
 
