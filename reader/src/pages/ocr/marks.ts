@@ -46,19 +46,19 @@ function spaceBetween(sheet: Sheet, { baseline, size, paper, ink }: Piece, from:
 }
 
 /** The point or dash that the ink shows between two digits, if any. */
-function markBetween(sheet: Sheet, piece: Piece, before: Character, after: Character) {
+function markBetween(sheet: Sheet, piece: Piece, before: Character, after: Character, leastDash = 0.42) {
   const { width = 0, low = 0, middle = 0 } = spaceBetween(sheet, piece, before.x, after.x) ?? {};
   // A 1 and a 4 are narrow at the top. The 1's foot can pass for a point, and the 4's bar for a dash.
   const spare = (before.text === "1" || after.text === "1" ? 0.11 : 0) + (after.text === "4" ? 0.08 : 0);
   if (width > 0.3 + spare && low > 0.2 && low - middle > 0.2) return ".";
-  return width > 0.42 + spare && low < 0.25 && middle - low > 0.22 ? "-" : "";
+  return width > leastDash + spare && low < 0.25 && middle - low > 0.22 ? "-" : "";
 }
 
 const isDigit = (character?: Character) => /\d/.test(character?.text ?? "");
 
-function hasPointNear(characters: Character[], index: number) {
+function pointsAround(characters: Character[], index: number) {
   const text = characters.map((character) => character.text).join("");
-  return /[.,]\d*$/.test(text.slice(0, index)) || /^\d*[.,]\d/.test(text.slice(index));
+  return Number(/[.,]\d*$/.test(text.slice(0, index))) + Number(/^\d*[.,]\d/.test(text.slice(index)));
 }
 
 /**
@@ -70,8 +70,10 @@ export function restoreMarks(sheet: Sheet, piece: Piece, characters: Character[]
     const [before, after] = [characters[index - 1]!, characters[index + 1]!];
     if (!isDigit(before)) return [character];
     if (isDigit(character)) {
-      const text = markBetween(sheet, piece, before, character);
-      const fits = text === "-" || (text === "." && !hasPointNear(characters, index));
+      const points = pointsAround(characters, index);
+      // Digits with a point on each side are likely to be two numbers.
+      const text = markBetween(sheet, piece, before, character, points === 2 ? 0.32 : undefined);
+      const fits = text === "-" || (text === "." && points === 0);
       return fits
         ? [{ text, x: (before.x + character.x) / 2, confidence: character.confidence }, character]
         : [character];

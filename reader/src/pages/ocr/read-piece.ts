@@ -39,6 +39,8 @@ function sureness({ read }: Attempt) {
 /** Whether a glance may have got the word wrong: the recogniser is unsure, or there is ink that no character accounts for. */
 function needsCare(word: Span, piece: Piece, glance: Attempt) {
   const isShort = lengthOf(piece) < 4;
+  // A whole number may be a decimal that has lost its point.
+  if (isShort && /^[<>]?\d{2,5}$/.test(word.text)) return true;
   if (!isNumber(word) && !isShort) return sureness(glance) < 0.8;
   const xs = glance.characters
     .filter(({ text, x }) => text !== " " && isWithin(word, x, 0.15 * word.size))
