@@ -31,7 +31,8 @@ test.each([
   ["            9.4     mg/dL    8.6-10.2", "Unnamed result = 9.4 mg/dL [8.6, 10.2] ?name"],
   ["TSH         2.050   mIU/L    0,27-4,20", "TSH = 2.05 mIU/L [0.27, 4.2]"],
   ["MCV         88      um~3     80-99", "MCV = 88 um^3 [80, 99]"],
-  ["lron         80      µg/dL    60-170", "Iron = 80 µg/dL [60, 170]"],
+  ["RBC         4.7010^12/L      4.1-5.6", "RBC = 4.7 10^12/L [4.1, 5.6]"],
+  ["lron          80      µg/dL    60-170", "Iron = 80 µg/dL [60, 170]"],
 ])("scan: %s", (line, row) => expect(scanned(line)).toBe(row));
 
 test.each([

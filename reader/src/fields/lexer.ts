@@ -12,6 +12,8 @@ const RATIO = /(\d+(?:[.,]\d+)?)(?::| : )(\d+(?:[.,]\d+)?)(?::\d\d)?(?: ?[ap]m\b
 /** Not where the group is the start of a range, as in `140 135 - 145`. */
 const SPACED_NUMBER = /[1-9]\d{0,2}(?: \d{3})+(?:[.,]\d+)?(?![\d.,]| ?- ?\d{1,3}(?![\d]| \d{3}))/y;
 const NUMBER = /(?:(?<![\p{L}\p{N}.%)])[-+])?(?:\d(?:\.\d+)?[eE][-+]?\d\d?(?![\d/])|\d+(?:[.,'’]\d+)*|[.,]\d+)/uy;
+/** `8.7010^12/L` lost a space. */
+const NUMBER_BEFORE_POWER = /\d+(?:[.,]\d+)?(?=10[*^~]\d)/y;
 /** `2+`, or under the limit of detection. */
 const GRADE = /< ?(?:[dD][lL]|LO[DQ])\b|[1-4]\+(?![\d\p{L}])|\+[1-4]\+/uy;
 const POWER_OF_TEN =
@@ -70,7 +72,7 @@ function unitAt(cursor: Cursor): number | undefined {
 }
 
 function numberEnd(text: string, start: number): number | undefined {
-  const end = endOf(NUMBER, text, start);
+  const end = endOf(NUMBER_BEFORE_POWER, text, start) ?? endOf(NUMBER, text, start);
   const spacedEnd = endOf(SPACED_NUMBER, text, start);
   // The digits of `CA 125 410` are not one number.
   return spacedEnd && !(start > 0 && isKnownTest(text.slice(0, end))) ? spacedEnd : end;
