@@ -33,7 +33,7 @@ export const savedRowSchema = measuredSchema.shape({
   asNew: flagField(),
   editedByUser: flagField(),
   page: numberField().integer().min(1).max(MAX_PAGES).nullable(),
-  box: boxField().nullable(),
+  box: boxField().nullable().optional(),
 });
 
 export const saveSchema = object({
