@@ -12,6 +12,8 @@ export async function storeSession(page: Page, { serverUrl, session: { token, us
     "device/session": JSON.stringify({ version: 1, value: { serverUrl, account: { scope, user } } }),
     [`token/${scope}`]: token,
   };
+  // Any blank page of the server's origin will do.
+  await page.route("**/api/health", (route) => route.fulfill({ contentType: "text/html", body: "" }), { times: 1 });
   await page.goto(`${serverUrl}/api/health`);
   await page.evaluate(async (pairs) => {
     const opening = indexedDB.open("lab-tracker-records");

@@ -6,6 +6,9 @@
     <meta name="theme-color" content="#0a1720" />
     <meta name="color-scheme" content="dark" />
     <title>%WEB_TITLE%</title>
+    <link rel="icon" href="/favicon.png" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <style id="expo-reset">
       html,
       body,

@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ErrorState, ScreenFrame } from "@/components/ui";
 import { useSession } from "@/hooks/use-session";
 import { useStage } from "@/hooks/use-stage";
+import { prepareOfflineStart } from "@/lib/device/offline-start";
 import { fontFiles } from "@/lib/fonts";
 import { restoreSession, runSession } from "@/lib/session/store";
 import { colors } from "@/lib/tokens";
@@ -18,6 +19,7 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 
 export default function RootLayout() {
   useEffect(() => runSession(), []);
+  useEffect(() => prepareOfflineStart(), []);
   const [hasFonts, fontError] = useFonts(fontFiles);
   // A browser swaps its fonts in when they come. A phone would keep the wrong ones.
   const canDraw = hasFonts || fontError !== null || Platform.OS === "web";
