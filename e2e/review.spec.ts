@@ -50,7 +50,9 @@ test("acceptance 3: a corrected value is saved as corrected, and an unchecked ro
 }) => {
   const id = await openReview(page, api, profile.id, await reportOf(PANEL));
   await openRow(page, "Hemoglobin A1c");
-  await expect(button(page, "Show this line on its page")).toBeVisible();
+  await button(page, "Show this line on its page").click();
+  await expect(page.getByRole("img", { name: "Page 1 of the original, with the line marked" })).toBeVisible();
+  await button(page, "Back").click();
   await expectAccessible(page);
   await expect(field(page, "Value")).toHaveValue("5.8");
   await field(page, "Value").fill("5.6");

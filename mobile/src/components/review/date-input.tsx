@@ -1,5 +1,5 @@
 import { isCalendarDate } from "@lab-tracker/core";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { DateField, type FieldProps } from "@/components/ui";
 import { formatDate } from "@/lib/format";
 
@@ -9,7 +9,7 @@ interface DateInputProps extends FieldProps {
 }
 
 /** A date that takes effect as it is changed. One half typed in a browser leaves the last whole one standing. */
-export function DateInput({ date, onChoose, ...field }: DateInputProps) {
+export const DateInput = memo(function DateInput({ date, onChoose, ...field }: DateInputProps) {
   const [unfinished, setUnfinished] = useState<{ text: string | null }>();
 
   function change(text: string | null) {
@@ -20,4 +20,4 @@ export function DateInput({ date, onChoose, ...field }: DateInputProps) {
 
   const error = unfinished && `Finish the date. Until then it stays ${formatDate(date)}.`;
   return <DateField {...field} value={unfinished ? unfinished.text : date} error={error} onChange={change} />;
-}
+});

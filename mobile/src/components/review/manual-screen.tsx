@@ -116,7 +116,7 @@ function ManualForm({ document, next, review }: ManualProps & { review: Review }
       >
         <DateInput label="Date of all these results" date={date} onChoose={setDate} />
         <RowFields review={review} editor={editor} nameRef={name} onSubmit={addAnother} />
-        <MatchField editor={editor} biomarkers={review.biomarkers} />
+        <MatchField row={editor.row} setValues={editor.form.setValues} biomarkers={review.biomarkers} />
         {entered.length > 0 && (
           <Section title={`Entered · ${entered.length}`}>
             <ListCard>

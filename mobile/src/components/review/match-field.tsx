@@ -1,5 +1,5 @@
 import { biomarkersNamed, suggestBiomarkers, type Biomarker, type ReviewRow } from "@lab-tracker/core";
-import { useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { Keyboard } from "react-native";
 import { Icon, ListCard, ListRow, SearchField, SelectField, Sheet, Text } from "@/components/ui";
 import type { RowEditor } from "@/hooks/use-row-editor";
@@ -62,8 +62,14 @@ function matchHint({ biomarker, nearest, takenOn, typed }: ReviewRow) {
   return `${nearest.takenOn < takenOn ? "Previous" : "Later"}: ${formatMeasurement(nearest)} on ${formatShortDate(nearest.takenOn)}`;
 }
 
+interface MatchFieldProps {
+  row: ReviewRow;
+  biomarkers: Biomarker[];
+  setValues: RowEditor["form"]["setValues"];
+}
+
 /** The biomarker that the row will join. A near miss is offered, and never applied unasked. */
-export function MatchField({ editor: { form, row }, biomarkers }: { editor: RowEditor; biomarkers: Biomarker[] }) {
+export const MatchField = memo(function MatchField({ row, biomarkers, setValues }: MatchFieldProps) {
   const [isOpen, setOpen] = useState(false);
   const isUnmatched = !row.biomarker && !row.typed.asNew;
   const { name, unit, specimen } = row.test;
@@ -73,7 +79,7 @@ export function MatchField({ editor: { form, row }, biomarkers }: { editor: RowE
   );
 
   function choose(biomarker: Biomarker | null) {
-    void form.setValues({ ...form.values, biomarkerId: biomarker?.id ?? null, asNew: !biomarker });
+    void setValues((values) => ({ ...values, biomarkerId: biomarker?.id ?? null, asNew: !biomarker }));
     setOpen(false);
   }
 
@@ -109,4 +115,4 @@ export function MatchField({ editor: { form, row }, biomarkers }: { editor: RowE
       )}
     </>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { needsCheck, openConcerns, type DocumentWithRows, type Doubt, type ReviewRow } from "@lab-tracker/core";
 import { router } from "expo-router";
 import { FormikProvider } from "formik";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { View } from "react-native";
 import { Button, IconButton, LoadingState, Screen } from "@/components/ui";
 import { useJustChanged } from "@/hooks/use-just-changed";
@@ -26,6 +26,8 @@ function RowForm({ document, rowId, review }: RowScreenProps & { review: Review 
   // Opened on a doubtful row, the editor steps through them all.
   const [isStepping] = useState(() => needsCheck(row));
   const [focus, setFocus] = useState<{ rowId: string; field: Doubt["field"] }>();
+  const { setFieldValue } = form;
+  const setDate = useCallback((date: string) => setFieldValue("takenOn", date), [setFieldValue]);
   const isUnseen = useJustChanged(row.id);
   const index = rows.indexOf(row);
   const [before, after] = [rows[index - 1], rows[index + 1]];
@@ -120,13 +122,13 @@ function RowForm({ document, rowId, review }: RowScreenProps & { review: Review 
           onFocusField={(field) => setFocus({ rowId: row.id, field })}
           onSubmit={accept}
         />
-        <MatchField editor={editor} biomarkers={review.biomarkers} />
+        <MatchField row={row} setValues={form.setValues} biomarkers={review.biomarkers} />
         <DateInput
           key={row.id}
           label="Date"
           marked={marked.includes("date")}
           date={form.values.takenOn ?? row.takenOn}
-          onChoose={(date) => form.setFieldValue("takenOn", date)}
+          onChoose={setDate}
         />
       </Screen>
     </FormikProvider>

@@ -1,7 +1,7 @@
 import { rangeStatus, sameUnit, type ReviewRow } from "@lab-tracker/core";
 import { Pressable, View } from "react-native";
 import { Checkbox, Chip, Icon, StatusChip, Text } from "@/components/ui";
-import { formatMeasurement, formatRange, formatShortDate, formatValue, joinFacts } from "@/lib/format";
+import { formatMeasurement, formatRange, formatShortDate, formatUnit, formatValue, joinFacts } from "@/lib/format";
 import { DUPLICATE_LABELS, markedFields } from "./row-notes";
 
 /** "previous 90", or "later 90" for a report older than the whole history. Another unit is spelled out. */
@@ -55,7 +55,7 @@ export function RowSummary({ row, onOpen, onInclude }: RowSummaryProps) {
           </Text>
           <View className="ml-auto shrink">
             <Text variant="caption" {...mark("unit")}>
-              {measurement.unit}
+              {formatUnit(measurement.unit)}
             </Text>
           </View>
         </View>
