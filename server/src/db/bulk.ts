@@ -5,7 +5,7 @@ import type { Queries } from "./database";
 
 // Lists travel as one parameter. One for each value is slow to build, and a statement holds only so many.
 
-export const idList = (ids: string[]) => sql`${`{${ids.join(",")}}`}::text::uuid[]`;
+export const idList = (ids: string[]) => sql`${sql.param(ids)}::uuid[]`;
 
 export const isAmong = (column: SQLWrapper, ids: string[]) => sql`${column} = any(${idList(ids)})`;
 
