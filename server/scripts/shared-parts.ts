@@ -7,6 +7,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { S3 } from "@aws-sdk/client-s3";
 import pg from "pg";
+import { openPostgres } from "../src/db/postgres";
 import { until } from "../src/testing/client";
 
 const DEBIAN_POSTGRES = "/usr/lib/postgresql";
@@ -51,9 +52,14 @@ async function startPostgres(folder: string, start: Start) {
   await succeeds(async () => {
     const client = new pg.Client(`postgres://postgres@${LOOPBACK}:${port}/postgres`);
     await client.connect();
-    return client.query("create role labs login createdb createrole").finally(() => client.end());
+    await client.query("create role labs login createdb createrole");
+    return client.query("create database labs owner labs").finally(() => client.end());
   });
-  return { TEST_POSTGRES_URL: `postgres://labs@${LOOPBACK}:${port}/postgres` };
+  const url = `postgres://labs@${LOOPBACK}:${port}/labs`;
+  // The first migration makes a role for the whole cluster, which the tests' databases would otherwise race to do.
+  const first = openPostgres(url);
+  await first.migrate(async () => {}).finally(first.close);
+  return { TEST_POSTGRES_URL: url };
 }
 
 async function startSeaweed(folder: string, start: Start) {
