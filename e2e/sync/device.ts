@@ -56,10 +56,14 @@ export class Device {
   link: Link = "up";
   sync!: Sync;
   readonly pairs = new Map<string, string>();
-  readonly folders = new Map<string, Map<string, File>>();
+  private readonly foldersByAccount: Record<string, Map<string, Map<string, File>>> = {};
   private readonly underWay = new Set<Promise<unknown>>();
 
   constructor(public api: Api) {}
+
+  get folders() {
+    return (this.foldersByAccount[this.api.session.user.id] ??= new Map());
+  }
 
   /** Loses all that is only in memory. */
   async restart() {
