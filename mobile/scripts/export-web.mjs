@@ -1,4 +1,5 @@
 // Builds the web app: `node scripts/export-web.mjs [FOLDER]`.
+import { Buffer } from "node:buffer";
 import { execFileSync } from "node:child_process";
 import { hash } from "node:crypto";
 import { readdir, readFile, writeFile } from "node:fs/promises";
