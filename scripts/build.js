@@ -44,7 +44,16 @@ if (targets.includes("server")) {
   await whenChanged(runtime, copyOcrRuntime);
 }
 if (targets.includes("web")) {
-  const inputs = [...shared, "mobile/src", "mobile/assets", "mobile/public", "mobile/app.json"];
+  const inputs = [
+    ...shared,
+    "mobile/src",
+    "mobile/assets",
+    "mobile/public",
+    "mobile/app.json",
+    "mobile/scripts",
+    "mobile/metro.config.js",
+    "mobile/tailwind.config.js",
+  ];
   await whenChanged(
     { label: "Building the web app, which takes a minute or two", inputs, output: "mobile/dist" },
     exportWebApp,

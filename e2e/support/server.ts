@@ -9,7 +9,7 @@ import { fileURLToPath } from "node:url";
 export const ROOT = fileURLToPath(new URL("../..", import.meta.url));
 
 /** Node's arguments for `lab-tracker`. */
-const LAB_TRACKER = ["--import", "tsx", "server/src/cli/main.ts"];
+const LAB_TRACKER = ["dist/server/lab-tracker.js"];
 
 type Settings = Record<string, string>;
 
