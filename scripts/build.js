@@ -27,6 +27,7 @@ function copyOcrRuntime() {
   const target = join(root, "dist/onnxruntime");
   rmSync(target, { recursive: true, force: true });
   for (const part of ["dist", "bin"]) cpSync(join(source, part), join(target, part), { recursive: true });
+  cpSync(join(root, "scripts/onnxruntime-license.txt"), join(target, "LICENSE"));
   writeFileSync(join(target, "package.json"), JSON.stringify({ type: "commonjs", license: "MIT" }));
 }
 

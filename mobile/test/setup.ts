@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- A mock factory is hoisted above the imports. */
 import "./form-data";
 import "react-native-gesture-handler/jestSetup";
 import { cleanup, configure } from "@testing-library/react-native";
